@@ -32,7 +32,7 @@ const RESTRICTED_PACKAGES = [
   {
     name: 'react-native',
     importNames: ['Alert'],
-    message: 'Use useConfirmation or useToast.',
+    message: 'Use useConfirmation or useShowToast.',
   },
   {
     name: 'lucide-react-native',

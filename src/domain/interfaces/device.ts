@@ -1,4 +1,5 @@
 import type { Connection } from '../network';
+import type { Settings } from '../settings';
 import type { Unsubscribe } from './store';
 
 export interface KeyValueStorage {
@@ -39,6 +40,11 @@ export interface SystemLauncher {
   openAppSettings(): Promise<void>;
   /** Opens a mailto: link. Resolves with false when no mail app handles it. */
   openMailDraft(address: string, subject: string): Promise<boolean>;
+}
+
+export interface NativeTheme {
+  /** Applies theme to what the system draws for the app: keyboard, sheets, navigation bar. */
+  applyTheme(theme: Settings['theme']): void;
 }
 
 export interface AppInfo {

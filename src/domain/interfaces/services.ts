@@ -6,6 +6,7 @@ import type {
   Clipboard,
   Haptics,
   KeyValueStorage,
+  NativeTheme,
   NetworkMonitor,
   ShareReceiver,
   SystemLauncher,
@@ -41,6 +42,7 @@ export interface DeviceServices extends PipelineDevice {
   clipboard: Clipboard;
   haptics: Haptics;
   systemLauncher: SystemLauncher;
+  nativeTheme: NativeTheme;
   appInfo: AppInfo;
 }
 
