@@ -7,6 +7,7 @@ const CONTENT_TYPES: Record<string, string> = {
   '.html': 'text/html; charset=utf-8',
   '.jpg': 'image/jpeg',
   '.json': 'application/json',
+  '.m2ts': 'video/mp2t',
   '.m3u8': 'application/vnd.apple.mpegurl',
   '.m4a': 'audio/mp4',
   '.m4s': 'video/iso.segment',
