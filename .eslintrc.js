@@ -155,5 +155,6 @@ module.exports = {
     },
     { files: ['dev/**', 'test/**'], env: { node: true, browser: true } },
     { files: ['test/**'], env: { jest: true } },
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
   ],
 };
