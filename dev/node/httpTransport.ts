@@ -66,18 +66,21 @@ function decodeBody(message: IncomingMessage): Readable {
 }
 
 export function createHttpTransport(routing: Routing): HttpTransport {
-  const agentOptions = { keepAlive: routing.reusesConnections ?? true };
-  const httpAgent = new http.Agent(agentOptions);
-  const httpsAgent = new https.Agent(agentOptions);
+  // One agent per origin, so that hosts routed to the sample server share no connection.
+  const agents = new Map<string, http.Agent>();
 
   function openMessage(
     url: URL,
     { headers, signal }: TransportRequest,
   ): Promise<IncomingMessage> {
     const origin = selectOrigin(url, routing);
-    const isSecure = origin.protocol === 'https:';
+    const client = origin.protocol === 'https:' ? https : http;
+    const agent =
+      agents.get(url.origin) ??
+      new client.Agent({ keepAlive: routing.reusesConnections ?? true });
+    agents.set(url.origin, agent);
     const options = {
-      agent: isSecure ? httpsAgent : httpAgent,
+      agent,
       path: url.pathname + url.search,
       headers: {
         'Accept-Encoding': 'gzip',
@@ -88,9 +91,7 @@ export function createHttpTransport(routing: Routing): HttpTransport {
       signal,
     };
     return new Promise((resolve, reject) => {
-      (isSecure ? https : http)
-        .get(origin, options, resolve)
-        .on('error', reject);
+      client.get(origin, options, resolve).on('error', reject);
     });
   }
 

@@ -1,6 +1,20 @@
 import type { Readable } from 'node:stream';
-import type { HttpClient } from '../../src/domain/interfaces/http';
+import type {
+  HttpClient,
+  HttpRequest,
+  HttpResponse,
+  ResponseHead,
+} from '../../src/domain/interfaces/http';
 import { createHttpTransport, type Routing } from './httpTransport';
+
+/** The preview's server asks the browser for the limit, so getBodyLimit may be asynchronous. */
+interface NodeHttpRequest extends Omit<HttpRequest, 'getBodyLimit'> {
+  getBodyLimit(head: ResponseHead): number | Promise<number>;
+}
+
+interface NodeHttpClient extends HttpClient {
+  sendRequest(request: NodeHttpRequest): Promise<HttpResponse>;
+}
 
 async function readBoundedBody(
   body: Readable,
@@ -19,12 +33,12 @@ async function readBoundedBody(
   return new Uint8Array(Buffer.concat(chunks));
 }
 
-export function createNodeHttpClient(routing: Routing): HttpClient {
+export function createNodeHttpClient(routing: Routing): NodeHttpClient {
   const sendGetRequest = createHttpTransport(routing);
   return {
-    sendRequest: request =>
+    sendRequest: (request: NodeHttpRequest) =>
       sendGetRequest(request, async ({ head, finalUrl, body }) => {
-        const bodyLimit = request.getBodyLimit(head);
+        const bodyLimit = await request.getBodyLimit(head);
         const exceedsLimit = Number(head.headers['content-length']) > bodyLimit;
         return {
           ...head,

@@ -34,6 +34,7 @@ async function sendResponse(
   await network.waitForRoundTrips(record.isNewConnection);
   const bodyLength = plan.end - plan.start;
   record.status = plan.status;
+  record.respondedAtMs = Date.now();
   response.writeHead(plan.status, {
     ...plan.headers,
     ...(fault.omitsContentLength ? {} : { 'content-length': bodyLength }),
@@ -91,15 +92,12 @@ export async function startSampleServer(
       status: null,
       bytesSent: 0,
       receivedAtMs: Date.now(),
-      closedAtMs: null,
+      respondedAtMs: null,
     };
     usedSockets.add(socket);
     requests.push(record);
     openRequests.add(record);
-    response.once('close', () => {
-      record.closedAtMs = Date.now();
-      openRequests.delete(record);
-    });
+    response.once('close', () => openRequests.delete(record));
     return record;
   }
 
