@@ -1,0 +1,56 @@
+import { AppError, throwIfAborted } from '../../domain/errors';
+import type { FileSystem } from '../../domain/interfaces/fileSystem';
+import type { FfmpegRunner } from '../../domain/interfaces/transcoder';
+
+const COMMON_ARGUMENTS = ['-hide_banner', '-nostdin', '-y', '-v', 'error'];
+const DISK_FULL_PATTERN = /No space left on device|quota exceeded/i;
+
+export interface ProcessingContext {
+  ffmpegRunner: FfmpegRunner;
+  fileSystem: FileSystem;
+  signal: AbortSignal;
+}
+
+/** Containers that cannot name another file. A playlist disguised as media matches none of them. */
+const FILE_FORMATS =
+  'mov,matroska,mpegts,mpeg,avi,flv,asf,ogg,aac,mp3,ac3,eac3,flac,wav,aiff';
+
+/** Opens path as a local file, with one of the comma-separated demuxers in formatWhitelist. */
+export function createInputArguments(
+  path: string,
+  formatWhitelist: string = FILE_FORMATS,
+): string[] {
+  return [
+    ...['-protocol_whitelist', 'file', '-format_whitelist', formatWhitelist],
+    ...['-i', path],
+  ];
+}
+
+/** FFmpeg does not parse the exponent notation that String() uses for small numbers. */
+export function formatSeconds(seconds: number): string {
+  return seconds.toFixed(6);
+}
+
+/** Rejects with 'not_enough_storage', 'processing_failed' or 'aborted'. */
+export async function runFfmpeg(
+  { ffmpegRunner, signal }: ProcessingContext,
+  commandArguments: string[],
+  onProgress: (outputTimeSec: number) => void = () => {},
+): Promise<void> {
+  throwIfAborted(signal);
+  const { exitCode, output } = await ffmpegRunner.executeCommand({
+    commandArguments: [...COMMON_ARGUMENTS, ...commandArguments],
+    signal,
+    onProgress,
+  });
+  // FFmpeg 5 exits with 0 when the disk fills while it writes the trailer.
+  if (DISK_FULL_PATTERN.test(output)) {
+    throw new AppError('not_enough_storage', output);
+  }
+  if (exitCode !== 0) {
+    throw new AppError(
+      'processing_failed',
+      `ffmpeg exited with ${exitCode}: ${output}`,
+    );
+  }
+}
