@@ -1,0 +1,127 @@
+import { AppError } from '../../../domain/errors';
+import type { ResponseHead } from '../../../domain/interfaces/http';
+import type { Part, Resource } from './parts';
+import { RangeMismatchError, StatusError } from './transferErrors';
+
+const CONTENT_RANGE = /^bytes[ =]\s*(\d+)-(\d+)\/(\d+|\*)$/i;
+
+/** What a verified response head promises about its body. */
+export interface BodyExtent {
+  byteCount: number | null;
+  resourceLength: number | null;
+  /** Whether a range request can continue a prefix of the body. */
+  isResumable: boolean;
+}
+
+export function createPartHeaders({
+  resource,
+  start,
+  end,
+}: Part): Record<string, string> {
+  const headers: Record<string, string> = { 'Accept-Encoding': 'identity' };
+  if (end !== null) {
+    const offset = resource.byteRange?.offset ?? 0;
+    headers.Range = `bytes=${offset + start}-${offset + end - 1}`;
+    if (resource.validator !== null) {
+      headers['If-Range'] = resource.validator;
+    }
+  }
+  return headers;
+}
+
+function isEncoded({ headers }: ResponseHead): boolean {
+  const encoding = headers['content-encoding']?.trim().toLowerCase();
+  return Boolean(encoding) && encoding !== 'identity';
+}
+
+/** The Downloader decodes a body, after which its Content-Length says nothing about the file. */
+function getContentLength(head: ResponseHead): number | null {
+  const value = head.headers['content-length']?.trim() ?? '';
+  return /^\d+$/.test(value) && !isEncoded(head) ? Number(value) : null;
+}
+
+/** Detects a changed file on a server that ignores If-Range. */
+function hasOtherValidator(
+  { validator }: Resource,
+  { headers }: ResponseHead,
+): boolean {
+  const values = [headers.etag, headers['last-modified']].filter(Boolean);
+  return (
+    validator !== null &&
+    values.length > 0 &&
+    !values.some(value => value === validator || value === `W/${validator}`)
+  );
+}
+
+function verifyPartialResponse(part: Part, head: ResponseHead): BodyExtent {
+  const { byteRange, byteLength } = part.resource;
+  const contentRange = head.headers['content-range']?.trim() ?? '';
+  const [, first, last, total] = CONTENT_RANGE.exec(contentRange) ?? [];
+  const byteCount = Number(last) - Number(first) + 1;
+  const resourceLength = byteLength ?? Number(total);
+  // A server may send less than requested, but only from the requested offset.
+  const isRequestedRange =
+    Number(first) === (byteRange?.offset ?? 0) + part.start &&
+    byteCount > 0 &&
+    part.start + byteCount <= (part.end ?? resourceLength);
+  const isSameLength =
+    byteRange !== null || total === '*' || Number(total) === resourceLength;
+  if (
+    !isRequestedRange ||
+    !isSameLength ||
+    isEncoded(head) ||
+    hasOtherValidator(part.resource, head)
+  ) {
+    throw new RangeMismatchError(
+      `Content-Range "${contentRange}" is not offset ${part.start} of the planned ${part.resource.name}.`,
+    );
+  }
+  return { byteCount, resourceLength, isResumable: true };
+}
+
+function verifyFullResponse(part: Part, head: ResponseHead): BodyExtent {
+  const { resource, start, end } = part;
+  const contentLength = getContentLength(head);
+  const isPlannedLength =
+    contentLength !== null && contentLength === resource.byteLength;
+  // Some servers label media as HTML, but an error page does not have the media's length.
+  const isHtml = /html/i.test(head.headers['content-type'] ?? '');
+  const isEntireResource =
+    end === null ||
+    (start === 0 && end === contentLength && !resource.byteRange?.offset);
+  const isPlannedVersion =
+    (contentLength === null || isPlannedLength) &&
+    !hasOtherValidator(resource, head);
+
+  if (!isEntireResource || (resource.acceptsRanges && !isPlannedVersion)) {
+    throw new RangeMismatchError(
+      `Status ${head.status} is not offset ${start} of the planned ${resource.name}.`,
+    );
+  }
+  if (isHtml && !isPlannedLength) {
+    throw new AppError('invalid_media', `${resource.name} is an HTML page.`);
+  }
+  const byteCount = contentLength ?? resource.byteLength;
+  const acceptsRanges =
+    resource.acceptsRanges ?? head.headers['accept-ranges'] === 'bytes';
+  return {
+    byteCount,
+    resourceLength: byteCount,
+    isResumable: acceptsRanges && byteCount !== null && !isEncoded(head),
+  };
+}
+
+/** Throws unless the body of head is the bytes of part, or a prefix of them. */
+export function verifyResponse(part: Part, head: ResponseHead): BodyExtent {
+  if (head.status === 416) {
+    throw new RangeMismatchError(
+      `Offset ${part.start} of ${part.resource.name} is not satisfiable.`,
+    );
+  }
+  if (head.status < 200 || head.status > 299) {
+    throw new StatusError(head.status);
+  }
+  return head.status === 206
+    ? verifyPartialResponse(part, head)
+    : verifyFullResponse(part, head);
+}

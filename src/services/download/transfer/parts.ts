@@ -1,0 +1,93 @@
+import type { ByteRange } from '../../../domain/playlist';
+import { MAX_CONNECTIONS_PER_HOST } from './connectionLimiter';
+import type { Inventory } from './inventory';
+
+const MIN_PART_BYTES = 1_000_000;
+const MAX_PART_BYTES = 8_000_000;
+/** Each round costs a round trip, and a killed process loses the round in flight. */
+const PREFERRED_ROUND_COUNT = 3;
+
+/** What becomes one input file: the direct file, an HLS segment or an init segment. */
+export interface Resource {
+  /** The name of the input file. It contains no underscore. */
+  name: string;
+  url: string;
+  /** Non-null when the resource is a range of url. */
+  byteRange: ByteRange | null;
+  byteLength: number | null;
+  /** The If-Range value. */
+  validator: string | null;
+  /** Null when only a response can tell. */
+  acceptsRanges: boolean | null;
+}
+
+/** One request. The offsets are relative to the resource, and end is exclusive. */
+export interface Part {
+  resource: Resource;
+  start: number;
+  /** Null for an entire resource that is requested without a Range header. */
+  end: number | null;
+}
+
+/** Past one part per connection, the count is whole rounds, so that connections end together. */
+function countParts(byteLength: number): number {
+  const maxPartCount = Math.floor(byteLength / MIN_PART_BYTES);
+  if (maxPartCount <= MAX_CONNECTIONS_PER_HOST) {
+    return Math.max(maxPartCount, 1);
+  }
+  const roundCount = Math.max(
+    Math.ceil(byteLength / MAX_PART_BYTES / MAX_CONNECTIONS_PER_HOST),
+    Math.min(
+      Math.floor(maxPartCount / MAX_CONNECTIONS_PER_HOST),
+      PREFERRED_ROUND_COUNT,
+    ),
+  );
+  return roundCount * MAX_CONNECTIONS_PER_HOST;
+}
+
+function listMissingPartsOf(
+  resource: Resource,
+  inventory: Inventory,
+  isSplit: boolean,
+): Part[] {
+  const storedParts = inventory.partialResources.get(resource.name);
+  const byteLength = storedParts?.resourceLength ?? resource.byteLength;
+  if (byteLength === null) {
+    return [{ resource, start: 0, end: null }];
+  }
+  const partCount = isSplit ? countParts(byteLength) : 1;
+  if (partCount === 1 && !storedParts && !resource.byteRange) {
+    return [{ resource, start: 0, end: null }];
+  }
+
+  const sizedResource = { ...resource, byteLength };
+  const parts: Part[] = [];
+  let start = 0;
+  for (let partNumber = 1; partNumber <= partCount; partNumber += 1) {
+    const end = Math.round((byteLength * partNumber) / partCount);
+    while (start < end && storedParts?.filesByOffset.has(start)) {
+      start += Number(storedParts.filesByOffset.get(start)?.byteLength);
+    }
+    if (start < end) {
+      parts.push({ resource: sizedResource, start, end });
+      start = end;
+    }
+  }
+  return parts;
+}
+
+/**
+ * Lists the requests that complete resources. The boundaries depend only on a resource's length,
+ * so after an interruption a part has the same file name, and iOS continues its transfer.
+ */
+export function listMissingParts(
+  resources: readonly Resource[],
+  inventory: Inventory,
+): Part[] {
+  return resources
+    .filter(resource => !inventory.inputLengths.has(resource.name))
+    .flatMap(resource => {
+      const isSplit = resources.length === 1 && resource.acceptsRanges === true;
+      return listMissingPartsOf(resource, inventory, isSplit);
+    });
+}
