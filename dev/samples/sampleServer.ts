@@ -93,11 +93,15 @@ export async function startSampleServer(
       bytesSent: 0,
       receivedAtMs: Date.now(),
       respondedAtMs: null,
+      closedAtMs: null,
     };
     usedSockets.add(socket);
     requests.push(record);
     openRequests.add(record);
-    response.once('close', () => openRequests.delete(record));
+    response.once('close', () => {
+      record.closedAtMs = Date.now();
+      openRequests.delete(record);
+    });
     return record;
   }
 
