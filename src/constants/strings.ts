@@ -146,3 +146,242 @@ export const WAIT_TEXTS = {
   wifi: 'Waiting for Wi-Fi',
   connection: 'Waiting for a connection',
 };
+
+export const COMMON_TEXTS = {
+  appName: 'Amberclip',
+  back: 'Back',
+  cancel: 'Cancel',
+  done: 'Done',
+  retry: 'Retry',
+  open: 'Open',
+  share: 'Share',
+  openSettings: 'Open settings',
+  addLink: 'Add a link',
+  closeDialog: 'Close dialog',
+  fileRemoved: 'File removed',
+  openFailed: "This file couldn't be opened",
+  shareFailed: "This file couldn't be shared",
+  settingNotStored:
+    "That change couldn't be stored. It lasts until you close the app.",
+  formatSaved: (title: string) => `Saved “${title}”`,
+  formatSavedToFiles: (title: string) => `Saved “${title}” to Files`,
+  formatActionLabel: (action: string, title: string) => `${action}: ${title}`,
+  /** Joins the details that are known. */
+  joinDetails: (...details: (string | null | false)[]) =>
+    details.filter(Boolean).join(' · '),
+};
+
+export const TAB_TEXTS = {
+  Add: 'Add',
+  Queue: 'Queue',
+  History: 'History',
+  Settings: 'Settings',
+  formatQueueLabel: (jobCount: number) =>
+    `Queue, ${formatCount(jobCount, 'download')}`,
+};
+
+export const CRASH_TEXTS = {
+  title: 'Something went wrong',
+  body: 'Your downloads and saved files are safe.',
+  tryAgain: 'Try again',
+  startupBody:
+    "Amberclip couldn't read its data. Free up some space, then close it and open it again.",
+};
+
+export const ADD_TEXTS = {
+  hero: 'Keep the clips\nyou care about.',
+  subtitle: 'Save a public video to your gallery, in up to 4K or as audio.',
+  fieldLabel: 'Video link',
+  placeholder: 'Paste a video link',
+  paste: 'Paste',
+  clear: 'Clear link',
+  submit: 'Look up link',
+  lookingUp: 'Looking for the video…',
+  rightsReminder: 'Save only what you own or are allowed to save.',
+  offlineHint: 'Connect to the internet to look up a link.',
+  noLinkFound: 'No link found',
+  emptyClipboard: 'Copy a link first, then tap Paste',
+  formatTooManyLinks: (maxCount: number) =>
+    `You can add up to ${maxCount} links at a time`,
+  formatLinkCount: (linkCount: number) => `${linkCount} links found`,
+  recentlySaved: 'Recently saved',
+  howItWorks: 'How it works',
+  steps: {
+    link: {
+      title: 'Paste or share a link',
+      body: 'From your browser or any other app.',
+    },
+    pick: { title: 'Pick a quality', body: '360p to 4K, or just the audio.' },
+    save: {
+      title: 'Find it in your gallery',
+      body: 'No account, and nothing is tracked.',
+    },
+  },
+};
+
+export const DOWNLOAD_TEXTS = {
+  download: 'Download',
+  rights: 'I own this or have permission to save it',
+  rightsPrompt: 'Tick the box to continue.',
+  duplicateTitle: 'Already saved – save again?',
+  formatDuplicateBody: (title: string, label: string) =>
+    `You already added “${title}” as ${label}.`,
+  formatDuplicateCountBody: (duplicateCount: number) =>
+    `You already added ${duplicateCount} of these clips.`,
+  saveAgain: 'Save again',
+  skip: 'Skip',
+  enqueueFailed:
+    "The download couldn't be added. Free up some space and try again.",
+};
+
+export const PREVIEW_TEXTS = {
+  title: 'Preview',
+  play: 'Play preview',
+  playerFailed: "This clip can't be previewed here",
+  playerFailedHint: 'You can still download it.',
+  video: 'Video',
+  audio: 'Audio',
+  language: 'Audio language',
+  original: 'Original',
+  unknownSize: 'Size unknown',
+  ultraHd: '4K',
+  hd: 'HD',
+  formatBitrate: (bitrateKbps: number) => `${bitrateKbps} kbps`,
+  rename: 'Rename',
+  nameField: 'Name',
+  nameHint: 'The saved file gets this name.',
+  trim: 'Trim',
+  edges: { startSec: 'Start', endSec: 'End' },
+  formatHandleLabel: (edgeName: string) => `${edgeName} handle`,
+  formatTimeHint: (minTime: string, maxTime: string) =>
+    `Enter ${minTime} to ${maxTime}`,
+  formatRange: (startTime: string, endTime: string) =>
+    `Trimmed to ${startTime}–${endTime}`,
+  formatSelection: (duration: string) => `${duration} selected`,
+  resetTrim: 'Reset',
+};
+
+export const LINKS_TEXTS = {
+  formatTitle: (linkCount: number) => formatCount(linkCount, 'link'),
+  formatSummary: (readyCount: number, linkCount: number) =>
+    `${readyCount} of ${linkCount} ready, at your default quality`,
+  lookingUp: 'Looking up…',
+  formatDownload: (clipCount: number) =>
+    `Download ${formatCount(clipCount, 'clip')}`,
+  nothingToDownload: 'Nothing to download',
+};
+
+function formatTimeLeft(seconds: number): string {
+  if (seconds < 60) {
+    return `${Math.ceil(seconds)} s left`;
+  }
+  const minutes = Math.round(seconds / 60);
+  return minutes < 60
+    ? `${minutes} min left`
+    : `${Math.floor(minutes / 60)} h ${minutes % 60} min left`;
+}
+
+export const QUEUE_TEXTS = {
+  emptyTitle: 'No downloads yet',
+  emptyBody: 'Paste a link, or share one to Amberclip from your browser.',
+  pause: 'Pause',
+  resume: 'Resume',
+  allPaused: 'All paused',
+  reorderHint: 'Hold and drag to reorder',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+  progress: 'Progress',
+  next: 'Next in line',
+  queued: 'Queued',
+  downloading: 'Downloading',
+  paused: 'Paused',
+  finishing: 'Finishing the video',
+  saving: 'Saving to gallery',
+  connectionLost: 'Interrupted',
+  formatConverting: (format: string) => `Converting to ${format}`,
+  formatRetry: (seconds: number) => `Retrying in ${seconds} s`,
+  formatByteProgress: (doneAmount: string, totalSize: string) =>
+    `${doneAmount} of ${totalSize}`,
+  formatTimeLeft,
+  cancelTitle: 'Cancel this download?',
+  formatCancelBody: (title: string) =>
+    `What has been downloaded of “${title}” will be deleted.`,
+  confirmCancel: 'Cancel download',
+  keep: 'Keep it',
+};
+
+export const HISTORY_TEXTS = {
+  emptyTitle: 'Nothing saved yet',
+  emptyBody: 'Finished downloads are listed here, ready to open and share.',
+  search: 'Search history',
+  clearSearch: 'Clear search',
+  filter: 'Filter',
+  filters: { all: 'All', video: 'Video', audio: 'Audio', failed: 'Failed' },
+  noMatchTitle: 'No matches',
+  noMatchBody: 'Try another word or filter.',
+  showAll: 'Show everything',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  gestureHint: 'Swipe to remove · Hold for more',
+  more: 'More',
+  remove: 'Remove',
+  removeEntry: 'Remove from history',
+  removed: 'Removed from history',
+  undo: 'Undo',
+  copyLink: 'Copy link',
+  linkCopied: 'Link copied',
+  fileRemovedHint:
+    'It is no longer in your gallery. Copy its link to save it again.',
+  retrying: 'Back in the queue',
+  view: 'View',
+  clear: 'Clear history',
+  clearTitle: 'Clear history?',
+  clearBody:
+    'Saved files stay in your gallery. Failed downloads are discarded.',
+  confirmClear: 'Clear',
+};
+
+export const SETTINGS_TEXTS = {
+  appearance: 'Appearance',
+  theme: 'Theme',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  defaults: 'Defaults',
+  videoQuality: 'Video quality',
+  videoQualityHint: "If a clip doesn't have it, the next lower one is picked.",
+  heightNotes: {
+    2160: '4K',
+    1440: 'Quad HD',
+    1080: 'Full HD',
+    720: 'HD',
+    480: 'Standard',
+    360: 'Smallest files',
+  },
+  audioFormat: 'Audio format',
+  audioFormatHint: 'Picked when a link has no video.',
+  audioNotes: { mp3: 'Plays everywhere', m4a: 'Keeps the original sound' },
+  downloads: 'Downloads',
+  wifiOnly: 'Wi-Fi only downloads',
+  parallel: 'Parallel downloads',
+  notifications: 'Notifications',
+  notificationsDenied: 'Notifications are turned off',
+  notificationsDeniedHint: "Allow them in your phone's settings.",
+  about: 'About Amberclip',
+};
+
+export const ABOUT_TEXTS = {
+  title: 'About',
+  formatVersion: (version: string) => `Version ${version}`,
+  privacyTitle: 'Private by design',
+  privacyBody:
+    'No account, no analytics. Your links and history stay on this phone.',
+  licences: 'Open-source licences',
+  ffmpegNotice:
+    'Amberclip uses FFmpeg and LAME under the GNU Lesser General Public License.',
+  contactSupport: 'Contact support',
+  formatMailSubject: (version: string) => `Amberclip ${version} support`,
+  noMailAppTitle: 'No mail app found',
+  formatNoMailAppBody: (address: string) => `Write to us at ${address}`,
+  copy: 'Copy',
+  close: 'Close',
+  addressCopied: 'Address copied',
+};

@@ -1,0 +1,28 @@
+import type { ErrorCode } from './errors';
+import { extractLinks, MAX_LINK_COUNT, validateLink } from './links';
+
+export type LinkInput =
+  | { type: 'empty' }
+  | { type: 'invalid'; errorCode: ErrorCode }
+  | { type: 'tooMany' }
+  | { type: 'single'; url: string }
+  /** Each link is validated by its own lookup, so that one bad link costs no other. */
+  | { type: 'multiple'; links: string[] };
+
+/** Classifies typed, pasted or shared text. */
+export function parseLinkInput(text: string): LinkInput {
+  if (text.trim() === '') {
+    return { type: 'empty' };
+  }
+  const links = extractLinks(text);
+  if (links.length > MAX_LINK_COUNT) {
+    return { type: 'tooMany' };
+  }
+  if (links.length > 1) {
+    return { type: 'multiple', links };
+  }
+  const validation = validateLink(links[0] ?? text);
+  return validation.isValid
+    ? { type: 'single', url: validation.url }
+    : { type: 'invalid', errorCode: validation.errorCode };
+}
