@@ -1,0 +1,19 @@
+@font-face {
+  font-family: 'Inter-Regular';
+  src: url('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Medium';
+  src: url('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-SemiBold';
+  src: url('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'Manrope-Bold';
+  src: url('@expo-google-fonts/manrope/700Bold/Manrope_700Bold.ttf');
+}
