@@ -1,0 +1,6 @@
+import { Platform } from 'react-native';
+
+/** Returns false on iOS. */
+export function isAndroidApiAtLeast(apiLevel: number): boolean {
+  return Platform.OS === 'android' && Platform.Version >= apiLevel;
+}
