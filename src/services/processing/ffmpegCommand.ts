@@ -31,6 +31,11 @@ export function formatSeconds(seconds: number): string {
   return seconds.toFixed(6);
 }
 
+/** A comma separates bitstream filters, so those inside an expression are escaped. */
+export function joinBitstreamFilters(filters: string[]): string {
+  return filters.map(filter => filter.replaceAll(',', '\\,')).join(',');
+}
+
 /** Rejects with 'not_enough_storage', 'processing_failed' or 'aborted'. */
 export async function runFfmpeg(
   { ffmpegRunner, signal }: ProcessingContext,

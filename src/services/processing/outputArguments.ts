@@ -1,12 +1,12 @@
 import type { TranscodeRequest } from '../../domain/interfaces/transcoder';
 import type { TrimRange } from '../../domain/job';
 import { AUDIO_BITRATE_KBPS } from '../../domain/options';
-import { createInputArguments, formatSeconds } from './ffmpegCommand';
 import {
-  listStreams,
-  type MediaStream,
-  type StreamSelection,
-} from './mediaProbe';
+  createInputArguments,
+  formatSeconds,
+  joinBitstreamFilters,
+} from './ffmpegCommand';
+import { listStreams, type StreamSelection } from './mediaProbe';
 
 const MP4_VIDEO_CODECS = ['h264', 'hevc', 'av1', 'vp9', 'mpeg4'];
 /** MP4 can also hold MP3, Opus and FLAC, but not every phone plays them in a video. */
@@ -27,6 +27,13 @@ const ENCODER_ARGUMENTS = {
 const AUDIO_FILTERS =
   'aresample=async=1,aformat=sample_rates=44100|48000:channel_layouts=stereo';
 
+/**
+ * A period's audio outlasts its video by the encoder's padding, and each overlap would delay the
+ * audio further. This drops a packet whose midpoint precedes the end of the last one kept.
+ */
+const OVERLAP_FILTER =
+  "noise=amount=0:drop='if(gt(n,0)*lt(dts+duration/2,ld(0)),1,0*st(0,dts+duration))'";
+
 const MUXER_ARGUMENTS = {
   mp4: ['-movflags', '+faststart', '-f', 'mp4'],
   webm: ['-avoid_negative_ts', 'make_zero', '-f', 'webm'],
@@ -40,6 +47,7 @@ export interface OutputPlan {
   trimRange: TrimRange | null;
   /** Whether the video's parameter sets change in mid-stream. */
   hasVaryingParameterSets: boolean;
+  hasDiscontinuities: boolean;
 }
 
 export function createMapArguments(streams: StreamSelection): string[] {
@@ -47,12 +55,17 @@ export function createMapArguments(streams: StreamSelection): string[] {
 }
 
 function createAudioCodecArguments(
-  audio: MediaStream | null,
+  { streams: { audio }, hasDiscontinuities }: OutputPlan,
   copiedCodecs: string[],
   encoder: keyof typeof ENCODER_ARGUMENTS,
 ): string[] {
   if (!audio || copiedCodecs.includes(audio.codec_name ?? '')) {
-    return ['-c:a', 'copy'];
+    return [
+      ...['-c:a', 'copy'],
+      ...(hasDiscontinuities
+        ? ['-bsf:a', joinBitstreamFilters([OVERLAP_FILTER])]
+        : []),
+    ];
   }
   return [
     ...ENCODER_ARGUMENTS[encoder],
@@ -60,19 +73,16 @@ function createAudioCodecArguments(
   ];
 }
 
-function createMp4CodecArguments({
-  streams: { video, audio },
-  hasVaryingParameterSets,
-}: OutputPlan): string[] {
-  const videoCodec = video?.codec_name ?? '';
+function createMp4CodecArguments(plan: OutputPlan): string[] {
+  const videoCodec = plan.streams.video?.codec_name ?? '';
   // Apple's players require hvc1, but only the default tag, hev1, permits in-band parameter sets.
-  const needsHvc1Tag = videoCodec === 'hevc' && !hasVaryingParameterSets;
+  const needsHvc1Tag = videoCodec === 'hevc' && !plan.hasVaryingParameterSets;
   return [
     ...(MP4_VIDEO_CODECS.includes(videoCodec)
       ? ['-c:v', 'copy']
       : MPEG4_ENCODER_ARGUMENTS),
     ...(needsHvc1Tag ? ['-tag:v', 'hvc1'] : []),
-    ...createAudioCodecArguments(audio, MP4_AUDIO_CODECS, 'aac'),
+    ...createAudioCodecArguments(plan, MP4_AUDIO_CODECS, 'aac'),
   ];
 }
 
@@ -99,15 +109,16 @@ function createVideoArguments(
 
 function createAudioArguments(
   { container, title, coverPath }: TranscodeRequest,
-  { streams, trimRange }: OutputPlan,
+  plan: OutputPlan,
 ): string[] {
+  const { streams, trimRange } = plan;
   const codec = container === 'mp3' ? 'mp3' : 'aac';
-  const startTime = formatSeconds(trimRange?.startSec ?? 0);
+  const startSec = trimRange?.startSec ?? 0;
   return [
     ...(coverPath
       ? [
           // -ss discards every packet before it, so the image is delayed past that time.
-          ...['-itsoffset', String(Math.ceil(Number(startTime)))],
+          ...['-itsoffset', String(Math.ceil(startSec))],
           ...[
             '-f',
             'jpeg_pipe',
@@ -116,7 +127,7 @@ function createAudioArguments(
         ]
       : []),
     ...createMapArguments(streams),
-    ...createAudioCodecArguments(streams.audio, [codec], codec),
+    ...createAudioCodecArguments(plan, [codec], codec),
     ...(coverPath
       ? [
           ...['-map', '1:0', '-c:v', 'copy', '-disposition:v', 'attached_pic'],
@@ -124,7 +135,7 @@ function createAudioArguments(
         ]
       : []),
     ...(trimRange
-      ? ['-ss', startTime, '-to', formatSeconds(trimRange.endSec)]
+      ? ['-ss', formatSeconds(startSec), '-to', formatSeconds(trimRange.endSec)]
       : []),
     // A C string ends at NUL.
     ...['-metadata', `title=${title.replaceAll('\0', '')}`],

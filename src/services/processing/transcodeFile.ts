@@ -72,6 +72,7 @@ export async function transcodeFile(
     streams,
     trimRange: trimRange && outputRange,
     hasVaryingParameterSets: false,
+    hasDiscontinuities: false,
     expectedDurationSec: Number.isFinite(durationSec)
       ? durationSec
       : (inputProbe.format.duration ?? input.durationSec),

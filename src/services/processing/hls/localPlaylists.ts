@@ -1,3 +1,4 @@
+import type { FileSystem } from '../../../domain/interfaces/fileSystem';
 import {
   createInputArguments,
   formatSeconds,
@@ -13,6 +14,9 @@ const PROBE_OPTIONS = { analyzeduration: '30000000', probesize: '100000000' };
 const PROBE_ARGUMENTS = Object.entries(PROBE_OPTIONS).flatMap(
   ([name, value]) => [`-${name}`, value],
 );
+
+/** Silent AAC fills FFmpeg's 2 KB probe buffer in about 4 s. */
+const AUDIO_READ_AHEAD_SEC = 6;
 
 export interface ConcatEntry {
   url: string;
@@ -54,6 +58,40 @@ function createMultivariantPlaylist(
   ].join('\n');
 }
 
+/**
+ * While it probes packed audio, FFmpeg can read into the second segment and then applies that
+ * segment's ID3 timestamp to the first. Within one file, only the first timestamp counts.
+ */
+async function joinLeadingSegments(
+  fileSystem: FileSystem,
+  segments: TimedSegment[],
+  joinedPath: string,
+): Promise<TimedSegment[]> {
+  const leadingSegments: TimedSegment[] = [];
+  let durationSec = 0;
+  for (const segment of segments) {
+    const followsGap =
+      segment.startSec !== (leadingSegments.at(-1)?.endSec ?? segment.startSec);
+    if (followsGap || segment.initPath || durationSec >= AUDIO_READ_AHEAD_SEC) {
+      break;
+    }
+    leadingSegments.push(segment);
+    durationSec += segment.durationSec;
+  }
+  const [firstSegment, secondSegment] = leadingSegments;
+  if (!firstSegment || !secondSegment) {
+    return segments;
+  }
+  await fileSystem.joinFiles(
+    leadingSegments.map(({ path }) => path),
+    joinedPath,
+  );
+  return [
+    { ...firstSegment, path: joinedPath, durationSec },
+    ...segments.slice(leadingSegments.length),
+  ];
+}
+
 /** Resolves with the path of the playlist that reads every track of period. */
 export async function writePeriodPlaylist(
   { fileSystem }: ProcessingContext,
@@ -75,7 +113,13 @@ export async function writePeriodPlaylist(
   }
   const audioPath = await writePlaylist(
     'audio',
-    createMediaPlaylist(audioSegments),
+    createMediaPlaylist(
+      await joinLeadingSegments(
+        fileSystem,
+        audioSegments,
+        `${pathPrefix}-audio.ts`,
+      ),
+    ),
   );
   return writePlaylist(
     'multivariant',

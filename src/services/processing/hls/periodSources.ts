@@ -8,6 +8,7 @@ import {
 } from '../ffmpegCommand';
 import {
   listAudioStreams,
+  listStreams,
   probeInput,
   selectStreams,
   type MediaStream,
@@ -28,6 +29,7 @@ interface PeriodSource {
   period: Period;
   path: string;
   streams: StreamSelection;
+  mainTrackDelaySec: number;
 }
 
 /** One file for each period. The selected streams have the same index and format in every file. */
@@ -35,6 +37,8 @@ export interface PeriodSources {
   paths: string[];
   streams: StreamSelection;
   hasVaryingParameterSets: boolean;
+  /** The time from the first packet of the selected streams to the main track's first frame. */
+  mainTrackDelaySec: number;
 }
 
 async function probePeriod(
@@ -56,10 +60,19 @@ async function probePeriod(
     period.audioSegments.length > 0
       ? listAudioStreams(probe).at(-1)
       : undefined;
+  const streams = {
+    video: isVideo ? video : null,
+    audio: separateAudio ?? audio,
+  };
+  const mainStartSec = (video ?? audio)?.start_time ?? 0;
+  const firstPacketSec = Math.min(
+    ...listStreams(streams).map(stream => stream.start_time ?? mainStartSec),
+  );
   return {
     period,
     path,
-    streams: { video: isVideo ? video : null, audio: separateAudio ?? audio },
+    streams,
+    mainTrackDelaySec: mainStartSec - firstPacketSec,
   };
 }
 
@@ -183,11 +196,13 @@ export async function preparePeriodSources(
   }
   const hasVaryingParameterSets =
     new Set(selections.map(getParameterSetHash)).size > 1;
+  const mainTrackDelaySec = sources[0]?.mainTrackDelaySec ?? 0;
   if (!hasVaryingParameterSets && new Set(sources.map(getLayout)).size === 1) {
     return {
       paths: sources.map(source => source.path),
       streams,
       hasVaryingParameterSets,
+      mainTrackDelaySec,
     };
   }
   const normalizedStreams = {
@@ -206,5 +221,10 @@ export async function preparePeriodSources(
         : await normalizeSource(context, source, audio),
     );
   }
-  return { paths, streams: normalizedStreams, hasVaryingParameterSets };
+  return {
+    paths,
+    streams: normalizedStreams,
+    hasVaryingParameterSets,
+    mainTrackDelaySec,
+  };
 }

@@ -6,7 +6,11 @@ import {
   type ConcatEntry,
 } from './localPlaylists';
 import type { TimedSegment } from './periods';
-import { createReportArguments, readTimestampReport } from './timestampReport';
+import {
+  createReportArguments,
+  MIN_JUMP_SEC,
+  readTimestampReport,
+} from './timestampReport';
 
 /** Far longer than a segment, so that a packet's timestamp identifies its segment. */
 const SEGMENT_INTERVAL_SEC = 20_000;
@@ -68,10 +72,17 @@ export async function verifySegmentContents(
   segments: TimedSegment[],
   workDirectory: string,
 ): Promise<void> {
+  // A remainder of one or two frames is too short for format detection.
+  const verifiedSegments = segments.filter(
+    ({ durationSec }) => durationSec >= MIN_JUMP_SEC,
+  );
+  if (verifiedSegments.length === 0) {
+    return;
+  }
   const reportPath = `${workDirectory}/segment-timestamps.txt`;
   const inputArguments = await writeConcatScript(
     context,
-    segments.map(createConcatEntry),
+    verifiedSegments.map(createConcatEntry),
     `${workDirectory}/segments.ffconcat`,
   );
   await runFfmpeg(context, [
@@ -86,7 +97,7 @@ export async function verifySegmentContents(
   const readableIndexes = new Set(
     jumps.map(({ timeSec }) => Math.round(timeSec / SEGMENT_INTERVAL_SEC)),
   );
-  const invalidSegment = segments.find(
+  const invalidSegment = verifiedSegments.find(
     (_, index) => !readableIndexes.has(index),
   );
   if (invalidSegment) {

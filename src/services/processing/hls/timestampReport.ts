@@ -1,4 +1,4 @@
-import type { ProcessingContext } from '../ffmpegCommand';
+import { joinBitstreamFilters, type ProcessingContext } from '../ffmpegCommand';
 
 /** A smaller difference between timestamps is encoder padding or jitter. */
 export const MIN_JUMP_SEC = 0.25;
@@ -8,12 +8,10 @@ export const MIN_JUMP_SEC = 0.25;
  * previous packet in each packet's duration field, and noise drops the packets that continue from
  * there, except the first.
  */
-const JUMP_FILTERS = [
+const JUMP_FILTERS = joinBitstreamFilters([
   "setts=pts=DTS:dts=DTS:duration='max(1,PREV_INDTS+PREV_INDURATION)'",
   `noise=amount=0:drop='gt(n,0)*lt(abs(dts-duration)*tb,${MIN_JUMP_SEC})'`,
-]
-  .map(filter => filter.replaceAll(',', '\\,'))
-  .join(',');
+]);
 
 const TIME_BASE_PATTERN = /^#tb (\d+): (\d+)\/(\d+)/;
 

@@ -112,13 +112,27 @@ async function createJoinedInputArguments(
   );
 }
 
+/** The main track's timestamps position the range, because the EXTINF values of two tracks drift apart. */
+function alignTrimRange(
+  { tracks, originSec, outputRange }: Timeline,
+  { mainTrackDelaySec }: PeriodSources,
+): TrimRange {
+  const declaredDelaySec = Number(tracks[0]?.[0]?.startSec) - originSec;
+  const errorSec = mainTrackDelaySec - declaredDelaySec;
+  return {
+    startSec: Math.max(0, outputRange.startSec + errorSec),
+    endSec: outputRange.endSec + errorSec,
+  };
+}
+
 async function remuxPeriods(
   context: ProcessingContext,
   request: TranscodeRequest,
-  { outputRange }: Timeline,
+  timeline: Timeline,
   sources: PeriodSources,
   durations: number[],
 ): Promise<RemuxResult> {
+  const { outputRange } = timeline;
   const reportPath = `${request.workDirectory}/timestamps.txt`;
   const outputProbe = await writeOutput(context, request, {
     ...sources,
@@ -131,7 +145,8 @@ async function remuxPeriods(
       )),
       ...createReportArguments(createMapArguments(sources.streams), reportPath),
     ],
-    trimRange: request.trimRange && outputRange,
+    trimRange: request.trimRange && alignTrimRange(timeline, sources),
+    hasDiscontinuities: sources.paths.length > 1,
     expectedDurationSec: outputRange.endSec - outputRange.startSec,
   });
   return {
