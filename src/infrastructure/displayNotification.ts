@@ -38,7 +38,6 @@ export async function displayNotification({
       pressAction: { id: 'default' },
       ...android,
     },
-    // In the foreground, the app shows its own toast.
-    ios: { foregroundPresentationOptions: { banner: false, sound: false } },
+    ios: { sound: 'default' },
   });
 }

@@ -19,6 +19,7 @@ const ALERT_CHANNEL: AndroidChannel = {
   id: 'alerts',
   name: NOTIFICATION_TEXTS.alertChannel,
   importance: AndroidImportance.DEFAULT,
+  sound: 'default',
 };
 const PERMISSION_API_LEVEL = 33;
 const HAS_PROMPTED_KEY = 'hasPromptedForNotifications';
