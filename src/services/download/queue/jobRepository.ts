@@ -38,8 +38,8 @@ export function createJobRepository(storage: KeyValueStorage): JobRepository {
     jobsStore.setState({ jobs: Array.from(jobsById.values()) });
   }
 
-  function writeJob(job: DownloadJob): Promise<void> {
-    return storage.setItem(KEY_PREFIX + job.id, serializeJob(job));
+  async function writeJob(job: DownloadJob): Promise<void> {
+    await storage.setItem(KEY_PREFIX + job.id, serializeJob(job));
   }
 
   async function writeDirtyJobs(): Promise<boolean> {

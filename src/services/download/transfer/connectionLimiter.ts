@@ -156,6 +156,9 @@ export function createConnectionLimiter(): ConnectionLimiter {
             other => other !== connection,
           );
           grantLeases(host);
+          if (host.connections.length === 0) {
+            hostsByName.delete(hostName);
+          }
         },
       };
     },

@@ -102,7 +102,7 @@ export async function downloadSource(
     return manifest;
   }
 
-  const retryPolicy = createRetryPolicy(job.bytesDone);
+  const retryPolicy = createRetryPolicy();
   let plan: SourcePlan | null = null;
   let bypassesCache = run.bypassesCache;
   let usesRanges = true;

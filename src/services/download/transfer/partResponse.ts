@@ -45,12 +45,10 @@ function hasOtherValidator(
   { validator }: Resource,
   { headers }: ResponseHead,
 ): boolean {
-  const values = [headers.etag, headers['last-modified']].filter(Boolean);
-  return (
-    validator !== null &&
-    values.length > 0 &&
-    !values.some(value => value === validator || value === `W/${validator}`)
-  );
+  const value = validator?.endsWith(' GMT')
+    ? headers['last-modified']
+    : headers.etag?.replace(/^W\//, '');
+  return validator !== null && value !== undefined && value !== validator;
 }
 
 function verifyPartialResponse(part: Part, head: ResponseHead): BodyExtent {
@@ -93,13 +91,13 @@ function verifyFullResponse(part: Part, head: ResponseHead): BodyExtent {
     (contentLength === null || isPlannedLength) &&
     !hasOtherValidator(resource, head);
 
+  if (isHtml && !isPlannedLength) {
+    throw new AppError('invalid_media', `${resource.name} is an HTML page.`);
+  }
   if (!isEntireResource || (resource.acceptsRanges && !isPlannedVersion)) {
     throw new RangeMismatchError(
       `Status ${head.status} is not offset ${start} of the planned ${resource.name}.`,
     );
-  }
-  if (isHtml && !isPlannedLength) {
-    throw new AppError('invalid_media', `${resource.name} is an HTML page.`);
   }
   const byteCount = contentLength ?? resource.byteLength;
   const acceptsRanges =

@@ -19,8 +19,8 @@ export interface RetryPolicy {
   selectRecovery(error: unknown, bytesDone: number): Recovery;
 }
 
-export function createRetryPolicy(initialBytes: number): RetryPolicy {
-  let maxBytesDone = initialBytes;
+export function createRetryPolicy(): RetryPolicy {
+  let maxBytesDone = 0;
   let retryCount = 0;
   let restartCount = 0;
   let hasRefreshed = false;

@@ -95,8 +95,9 @@ export async function transferPart(
 
   const { extent } = response;
   const byteCount = extent ? ((await fileSystem.getFileSize(path)) ?? 0) : 0;
+  const hasEnded = !response.isInterrupted || byteCount === extent?.byteCount;
   const error =
-    extent && !response.isInterrupted
+    extent && hasEnded
       ? await verifyBody(fileSystem, path, byteCount, extent)
       : response.error;
   const isResumablePrefix =
