@@ -290,6 +290,8 @@ export const QUEUE_TEXTS = {
   reorderHint: 'Hold and drag to reorder',
   moveUp: 'Move up',
   moveDown: 'Move down',
+  formatPosition: (position: number, jobCount: number) =>
+    `Position ${position} of ${jobCount}`,
   progress: 'Progress',
   next: 'Next in line',
   queued: 'Queued',

@@ -9,12 +9,17 @@ export type LinkInput =
   /** Each link is validated by its own lookup, so that one bad link costs no other. */
   | { type: 'multiple'; links: string[] };
 
+function normalizeLink(link: string): string {
+  const validation = validateLink(link);
+  return validation.isValid ? validation.url : link;
+}
+
 /** Classifies typed, pasted or shared text. */
 export function parseLinkInput(text: string): LinkInput {
   if (text.trim() === '') {
     return { type: 'empty' };
   }
-  const links = extractLinks(text);
+  const links = [...new Set(extractLinks(text).map(normalizeLink))];
   if (links.length > MAX_LINK_COUNT) {
     return { type: 'tooMany' };
   }

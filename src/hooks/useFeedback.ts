@@ -1,4 +1,5 @@
-import { createContext, useContext, type Context } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, useCallback, useContext, type Context } from 'react';
 
 export interface ToastRequest {
   message: string;
@@ -16,12 +17,18 @@ export interface ConfirmationRequest {
 }
 
 export type ShowToast = (request: ToastRequest) => void;
+/** Resolves with true for confirm, false for cancel, and null when closed in another way. */
 export type RequestConfirmation = (
   request: ConfirmationRequest,
-) => Promise<boolean>;
+) => Promise<boolean | null>;
+
+export interface ConfirmationControls {
+  requestConfirmation: RequestConfirmation;
+  dismissConfirmation(): void;
+}
 
 export const ToastContext = createContext<ShowToast | null>(null);
-export const ConfirmationContext = createContext<RequestConfirmation | null>(
+export const ConfirmationContext = createContext<ConfirmationControls | null>(
   null,
 );
 
@@ -39,6 +46,10 @@ export function useShowToast(): ShowToast {
   return useRequiredContext(ToastContext);
 }
 
+/** The dialog is dismissed when the calling screen loses focus. */
 export function useConfirmation(): RequestConfirmation {
-  return useRequiredContext(ConfirmationContext);
+  const { requestConfirmation, dismissConfirmation } =
+    useRequiredContext(ConfirmationContext);
+  useFocusEffect(useCallback(() => dismissConfirmation, [dismissConfirmation]));
+  return requestConfirmation;
 }

@@ -56,6 +56,9 @@ export function useJobSubmission(): JobSubmission {
           ? COMMON_TEXTS.cancel
           : DOWNLOAD_TEXTS.skip,
     });
+    if (isConfirmed === null) {
+      return [];
+    }
     return isConfirmed
       ? requests
       : requests.filter(request => !duplicates.includes(request));

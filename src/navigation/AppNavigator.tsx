@@ -14,7 +14,7 @@ import { PreviewScreen } from '../screens/Preview/PreviewScreen';
 import { COLORS, type ColorScheme } from '../theme/colors';
 import { useActiveScheme } from '../theme/colorScheme';
 import { MainTabs } from './MainTabs';
-import { renderScreenLayout } from './renderScreenLayout';
+import { renderStackLayout, renderTabLayout } from './screenLayouts';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -37,10 +37,14 @@ export function AppNavigator(): ReactNode {
   return (
     <NavigationContainer theme={NAVIGATION_THEMES[useActiveScheme()]}>
       <Stack.Navigator
-        screenLayout={renderScreenLayout}
+        screenLayout={renderStackLayout}
         screenOptions={{ headerShown: false }}
       >
-        <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Screen
+          name="Tabs"
+          component={MainTabs}
+          layout={renderTabLayout}
+        />
         <Stack.Screen
           name="Preview"
           getComponent={() => PreviewScreen}

@@ -8,14 +8,20 @@ import { AddScreen } from '../screens/Add/AddScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { QueueScreen } from '../screens/Queue/QueueScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { BottomFade } from './BottomFade';
 import { PillTabBar } from './PillTabBar';
-import { renderScreenLayout } from './renderScreenLayout';
+import { renderTabLayout } from './screenLayouts';
 import { useJobOutcomes } from './useJobOutcomes';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 function renderTabBar(props: BottomTabBarProps): ReactNode {
-  return <PillTabBar {...props} />;
+  return (
+    <>
+      <BottomFade />
+      <PillTabBar {...props} />
+    </>
+  );
 }
 
 export function MainTabs(): ReactNode {
@@ -23,7 +29,7 @@ export function MainTabs(): ReactNode {
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
-      screenLayout={renderScreenLayout}
+      screenLayout={renderTabLayout}
       screenOptions={{ headerShown: false }}
     >
       {/* Add receives shared links, so it is mounted even when a notification opens History. */}

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
@@ -29,6 +29,8 @@ const TABS: { name: keyof TabParams; icon: IconName }[] = [
 const BAR_PADDING = 5;
 const BAR_BORDER_WIDTH = 1;
 const MAX_BADGE_COUNT = 99;
+// The tab role maps to no accessibility trait on iOS.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function PillTabBar({
   state,
@@ -60,7 +62,7 @@ export function PillTabBar({
         return (
           <Touchable
             key={name}
-            accessibilityRole="tab"
+            accessibilityRole={TAB_ROLE}
             accessibilityLabel={
               hasBadge ? TAB_TEXTS.formatQueueLabel(jobCount) : TAB_TEXTS[name]
             }

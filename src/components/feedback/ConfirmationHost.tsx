@@ -1,22 +1,17 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { COMMON_TEXTS } from '../../constants/strings';
 import {
   ConfirmationContext,
   type ConfirmationRequest,
-  type RequestConfirmation,
+  type ConfirmationControls,
 } from '../../hooks/useFeedback';
 import { createStyleHook } from '../../theme/colorScheme';
 import { RADII, SPACING } from '../../theme/metrics';
 import { Button } from '../core/Button';
 import { Card } from '../core/Card';
 import { Typography } from '../core/Typography';
-
-interface Confirmation extends ConfirmationRequest {
-  isOpen: boolean;
-  resolve(isConfirmed: boolean): void;
-}
 
 /** Provides useConfirmation, and renders its dialog. */
 export function ConfirmationHost({
@@ -26,57 +21,64 @@ export function ConfirmationHost({
 }): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  // A closed confirmation stays in state, so that its text remains during the fade.
-  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  // request outlives isOpen, so that its text remains during the fade.
+  const [request, setRequest] = useState<ConfirmationRequest | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const resolveAnswer = useRef<(answer: boolean | null) => void>(null);
 
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    request =>
-      new Promise(resolve =>
-        setConfirmation({ ...request, isOpen: true, resolve }),
-      ),
-    [],
+  const closeDialog = useCallback((answer: boolean | null) => {
+    resolveAnswer.current?.(answer);
+    setIsOpen(false);
+  }, []);
+
+  const controls = useMemo<ConfirmationControls>(
+    () => ({
+      requestConfirmation: newRequest =>
+        new Promise(resolve => {
+          resolveAnswer.current = resolve;
+          setRequest(newRequest);
+          setIsOpen(true);
+        }),
+      dismissConfirmation: () => closeDialog(null),
+    }),
+    [closeDialog],
   );
 
-  function closeDialog(isConfirmed: boolean): void {
-    confirmation?.resolve(isConfirmed);
-    setConfirmation(confirmation && { ...confirmation, isOpen: false });
-  }
-
   return (
-    <ConfirmationContext value={requestConfirmation}>
+    <ConfirmationContext value={controls}>
       {children}
-      {confirmation && (
+      {request && (
         <Modal
-          visible={confirmation.isOpen}
+          visible={isOpen}
           transparent
           statusBarTranslucent
           navigationBarTranslucent
           supportedOrientations={['portrait', 'landscape']}
           animationType={isMotionReduced ? 'none' : 'fade'}
-          onRequestClose={() => closeDialog(false)}
+          onRequestClose={controls.dismissConfirmation}
         >
           <View style={styles.scrim}>
             <Pressable
               accessibilityRole="button"
               accessibilityLabel={COMMON_TEXTS.closeDialog}
-              onPress={() => closeDialog(false)}
+              onPress={controls.dismissConfirmation}
               style={StyleSheet.absoluteFill}
             />
             <Card style={styles.dialog}>
               <ScrollView contentContainerStyle={styles.content}>
                 <Typography accessibilityRole="header" variant="heading">
-                  {confirmation.title}
+                  {request.title}
                 </Typography>
                 <Typography color="textSecondary" style={styles.body}>
-                  {confirmation.body}
+                  {request.body}
                 </Typography>
                 <Button
-                  label={confirmation.confirmLabel}
-                  tone={confirmation.isDestructive ? 'destructive' : 'primary'}
+                  label={request.confirmLabel}
+                  tone={request.isDestructive ? 'destructive' : 'primary'}
                   onPress={() => closeDialog(true)}
                 />
                 <Button
-                  label={confirmation.cancelLabel}
+                  label={request.cancelLabel}
                   tone="neutral"
                   onPress={() => closeDialog(false)}
                 />

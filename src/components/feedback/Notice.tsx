@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { createStyleHook } from '../../theme/colorScheme';
 import { DURATIONS_MS, RADII, SPACING } from '../../theme/metrics';
@@ -27,7 +27,7 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useLayoutMetrics();
-  useAnnouncement(message);
+
   const button = action && <Button {...action} tone="surface" isSmall />;
   const isButtonInline =
     !isCompact && (action?.label.length ?? 0) <= MAX_INLINE_LABEL_LENGTH;

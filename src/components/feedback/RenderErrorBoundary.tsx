@@ -5,7 +5,7 @@ import { ScrollColumn } from '../layout/ScrollColumn';
 import { StatusView } from './StatusView';
 
 export class RenderErrorBoundary extends Component<
-  { children: ReactNode },
+  { header?: ReactNode; children: ReactNode },
   { hasError: boolean }
 > {
   override state = { hasError: false };
@@ -20,6 +20,7 @@ export class RenderErrorBoundary extends Component<
     }
     return (
       <Screen>
+        {this.props.header}
         <ScrollColumn>
           <StatusView
             icon="alert"

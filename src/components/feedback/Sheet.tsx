@@ -1,5 +1,6 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
-import { useRef, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useColors } from '../../theme/colorScheme';
 import {
@@ -12,13 +13,16 @@ import { Typography } from '../core/Typography';
 
 const MAX_HEIGHT_FRACTION = 0.85;
 
+/** onClosed runs once the sheet has left the screen. Calls after the first are ignored. */
+type CloseSheet = (onClosed?: () => void) => void;
+
 interface SheetProps {
   title: string;
   /** False when the content has its own drag gesture. */
   isDraggable?: boolean;
   /** Called once the sheet has left the screen. The parent then unmounts it. */
   onClose(): void;
-  children(closeSheet: () => Promise<void>): ReactNode;
+  children(closeSheet: CloseSheet): ReactNode;
 }
 
 /** A bottom sheet that opens when it is mounted. */
@@ -32,10 +36,26 @@ export function Sheet({
   const { height } = useWindowDimensions();
   const sheetRef = useRef<TrueSheet>(null);
 
-  async function closeSheet(): Promise<void> {
+  const isClosing = useRef(false);
+  const isFocused = useIsFocused();
+
+  async function closeSheet(onClosed?: () => void): Promise<void> {
+    if (isClosing.current) {
+      return;
+    }
+    isClosing.current = true;
     await sheetRef.current?.dismiss();
     onClose();
+    onClosed?.();
   }
+
+  // A shared link or a notification can open another screen, which a native sheet would cover.
+  const closeOnBlur = useEffectEvent(closeSheet);
+  useEffect(() => {
+    if (!isFocused) {
+      closeOnBlur();
+    }
+  }, [isFocused]);
 
   return (
     <TrueSheet

@@ -5,7 +5,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
@@ -19,10 +19,23 @@ import { DURATIONS_MS, RADII, SPACING } from '../../theme/metrics';
 import { Touchable } from '../core/Touchable';
 import { Typography } from '../core/Typography';
 
-export const TOAST_DURATION_MS = 5000;
+const TOAST_DURATION_MS = 5000;
 
 interface ToastEntry extends ToastRequest {
   id: number;
+}
+
+/** Android lets the user extend the time to act on a temporary message. */
+function useToastDuration(): number {
+  const [durationMs, setDurationMs] = useState(TOAST_DURATION_MS);
+  useEffect(() => {
+    if (Platform.OS === 'android') {
+      AccessibilityInfo.getRecommendedTimeoutMillis(TOAST_DURATION_MS).then(
+        setDurationMs,
+      );
+    }
+  }, []);
+  return durationMs;
 }
 
 function ToastView({
@@ -35,17 +48,22 @@ function ToastView({
   const styles = useStyles();
   const wasActionPressed = useRef(false);
   const { message, action } = toast;
+  const durationMs = useToastDuration();
   useAnnouncement(message);
 
   useEffect(() => {
-    const timer = setTimeout(() => onClose(toast), TOAST_DURATION_MS);
-    return () => {
-      clearTimeout(timer);
+    const timer = setTimeout(() => onClose(toast), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast, onClose, durationMs]);
+
+  useEffect(
+    () => () => {
       if (!wasActionPressed.current) {
         toast.onExpire?.();
       }
-    };
-  }, [toast, onClose]);
+    },
+    [toast],
+  );
 
   function pressAction(): void {
     wasActionPressed.current = true;

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { QUEUE_TEXTS } from '../../constants/strings';
 import type { DownloadJob } from '../../domain/job';
 import { selectQueueJobs } from '../../domain/jobLists';
@@ -67,6 +68,12 @@ export function useQueueScreen(): QueueScreenModel {
       const reorderedIds = jobIds.filter(id => id !== jobId);
       reorderedIds.splice(toIndex, 0, jobId);
       downloadService.reorderJobs(reorderedIds);
+      AccessibilityInfo.announceForAccessibility(
+        QUEUE_TEXTS.formatPosition(
+          reorderedIds.indexOf(jobId) + 1,
+          jobIds.length,
+        ),
+      );
     },
     [downloadService],
   );

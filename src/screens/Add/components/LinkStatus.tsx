@@ -65,9 +65,11 @@ function HintLine({
 /** Everything below the link field: validation, lookup progress, errors and the rights reminder. */
 export function LinkStatus({ model }: { model: AddScreenModel }): ReactNode {
   const inputHint = getInputHint(model.linkInput);
+  const errorCode = model.isOffline ? 'offline' : model.errorCode;
   useAnnouncement(
     model.isLookingUp ? ADD_TEXTS.lookingUp : (inputHint?.text ?? null),
   );
+  useAnnouncement(errorCode && ERROR_TEXTS[errorCode].message);
   return (
     <View style={styles.status}>
       {inputHint && <HintLine {...inputHint} />}

@@ -28,8 +28,8 @@ export function EntrySheet({
     <Sheet title={job.title} onClose={onClose}>
       {closeSheet => {
         // iOS cannot present the viewer or the share sheet while this sheet is being dismissed.
-        const bindAction = (name: keyof EntryActions) => (): Promise<void> =>
-          closeSheet().then(() => actions[name](job));
+        const bindAction = (name: keyof EntryActions) => (): void =>
+          closeSheet(() => actions[name](job));
         return (
           <>
             {isFailed && <JobFailure job={job} />}

@@ -35,7 +35,7 @@ export function RenameSheet({
             autoFocus
             selectTextOnFocus
             onChangeText={onChangeText}
-            onSubmitEditing={closeSheet}
+            onSubmitEditing={() => closeSheet()}
           />
           <Button label={COMMON_TEXTS.done} onPress={closeSheet} />
         </>

@@ -12,6 +12,8 @@ import type { TrimControlProps } from './TrimSlider';
 interface Draft {
   text: string;
   positionSec: number;
+  /** Where the edge was before typing began. */
+  initialSec: number;
   isValid: boolean;
 }
 
@@ -30,14 +32,11 @@ export function TimeField({
     const typedSec = parseTime(text);
     const isValid =
       typedSec !== null && typedSec >= minSec && typedSec <= maxSec;
-    setLastDraft({
-      text,
-      positionSec: isValid ? typedSec : range[edge],
-      isValid,
-    });
-    if (isValid) {
-      onMoveEdge(edge, typedSec);
-    }
+    const initialSec = draft?.initialSec ?? range[edge];
+    // Invalid text also undoes its valid prefixes, such as the "9" of "9:99".
+    const positionSec = isValid ? typedSec : initialSec;
+    setLastDraft({ text, positionSec, initialSec, isValid });
+    onMoveEdge(edge, positionSec);
   }
 
   return (

@@ -31,10 +31,11 @@ export function JobProgressView({
     isNext,
     nowMs,
   });
+  // Only running jobs are announced: Pause all would otherwise speak once for every row.
   useAnnouncement(
-    job.state === 'queued'
-      ? null
-      : COMMON_TEXTS.formatActionLabel(status.phase, job.title),
+    status.isActive || progress
+      ? COMMON_TEXTS.formatActionLabel(status.phase, job.title)
+      : null,
   );
   return (
     <View style={styles.progress}>

@@ -56,7 +56,7 @@ export const QueueRow = memo(function QueueRowView({
       <View style={styles.header}>
         <View
           accessible
-          accessibilityRole="summary"
+          accessibilityRole="text"
           accessibilityLabel={`${job.title}, ${job.label}`}
           accessibilityActions={MOVE_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>

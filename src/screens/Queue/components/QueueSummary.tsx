@@ -8,6 +8,7 @@ import {
 } from '../../../constants/strings';
 import { formatSpeed } from '../../../domain/format';
 import type { DownloadJob } from '../../../domain/job';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { usePolledValue } from '../../../hooks/usePolledValue';
 import { useServices } from '../../../state/appContext';
 import { SPACING } from '../../../theme/metrics';
@@ -24,6 +25,8 @@ export function QueueSummary({ jobs }: { jobs: DownloadJob[] }): ReactNode {
     (sum, job) => sum + (progressByJobId[job.id]?.bytesPerSec ?? 0),
     0,
   );
+  const areAllPaused = jobs.every(job => job.state === 'paused');
+  useAnnouncement(areAllPaused ? QUEUE_TEXTS.allPaused : null);
   return (
     <Typography
       variant="caption"
@@ -34,7 +37,7 @@ export function QueueSummary({ jobs }: { jobs: DownloadJob[] }): ReactNode {
       {COMMON_TEXTS.joinDetails(
         NOTIFICATION_TEXTS.formatJobCount(jobs.length),
         bytesPerSec > 0 && formatSpeed(bytesPerSec),
-        jobs.every(job => job.state === 'paused') && QUEUE_TEXTS.allPaused,
+        areAllPaused && QUEUE_TEXTS.allPaused,
       )}
     </Typography>
   );
