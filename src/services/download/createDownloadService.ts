@@ -100,8 +100,10 @@ export function createDownloadService(
     },
 
     findDuplicate(request) {
-      const { jobs } = jobsStore.getState();
-      return jobs.find(job => isDuplicate(job, request)) ?? null;
+      const jobs = jobsStore
+        .getState()
+        .jobs.filter(job => isDuplicate(job, request));
+      return jobs.find(job => job.state !== 'completed') ?? jobs[0] ?? null;
     },
   };
 }

@@ -47,15 +47,24 @@ export async function reconcileFiles(
     await Promise.allSettled(jobIds.map(reconcileJob));
   }
 
-  async function removeOrphanedThumbnails(): Promise<void> {
+  // A crash can fall between the write of a thumbnail and that of its job's record.
+  function isUnusedThumbnail(fileName: string): boolean {
+    const jobId = fileName.replace(/\..*/, '');
+    const job = storedJobIds?.has(jobId) ? repository.getJob(jobId) : undefined;
+    return job
+      ? job.thumbnailPath !== `${THUMBNAILS_DIRECTORY}/${fileName}`
+      : isOrphan(jobId);
+  }
+
+  async function removeUnusedThumbnails(): Promise<void> {
     const directory = jobFiles.resolvePath(THUMBNAILS_DIRECTORY);
     const entries = await fileSystem.listDirectory(directory);
     await Promise.all(
       entries
-        .filter(({ name }) => isOrphan(name.replace(/\..*/, '')))
+        .filter(({ name }) => isUnusedThumbnail(name))
         .map(({ name }) => fileSystem.removePath(`${directory}/${name}`)),
     );
   }
 
-  await Promise.allSettled([reconcileJobs(), removeOrphanedThumbnails()]);
+  await Promise.allSettled([reconcileJobs(), removeUnusedThumbnails()]);
 }

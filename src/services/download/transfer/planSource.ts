@@ -1,5 +1,5 @@
 import type { ClipInfo, MediaOption, RemoteFile } from '../../../domain/clip';
-import { AppError } from '../../../domain/errors';
+import { AppError, getErrorCode, type ErrorCode } from '../../../domain/errors';
 import { selectStreamUrls } from '../../../domain/options';
 import type { DownloadContext, JobRun } from '../jobRun';
 import type { Manifest } from './manifest';
@@ -7,6 +7,10 @@ import type { Resource } from './parts';
 import { createHlsFingerprint, planTrack, type TrackPlan } from './planTrack';
 
 const FILE_RESOURCE_NAME = 'file';
+const EXPIRED_URL_CODES: readonly ErrorCode[] = [
+  'not_public',
+  'link_unavailable',
+];
 
 export interface SourcePlan {
   manifest: Manifest;
@@ -112,7 +116,14 @@ export async function planSource(
       `The link no longer offers optionId ${optionId} with audioLanguageId ${audioLanguageId}.`,
     );
   }
-  return option.file
-    ? planFile(clip, option, option.file)
-    : planStream(context, run, option);
+  if (option.file) {
+    return planFile(clip, option, option.file);
+  }
+  return planStream(context, run, option).catch(error => {
+    // The playlist URL of a cached clip may be signed, and have expired.
+    if (!bypassCache && EXPIRED_URL_CODES.includes(getErrorCode(error))) {
+      return planSource(context, run, true);
+    }
+    throw error;
+  });
 }

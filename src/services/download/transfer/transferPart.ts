@@ -1,5 +1,4 @@
 import { AppError } from '../../../domain/errors';
-import type { FileSystem } from '../../../domain/interfaces/fileSystem';
 import type { DownloadContext, JobRun } from '../jobRun';
 import type { ByteMeter } from './byteMeter';
 import { getUnverifiedPath, getVerifiedPath } from './inventory';
@@ -7,10 +6,6 @@ import type { BodyExtent } from './partResponse';
 import type { Part } from './parts';
 import { requestPart } from './requestPart';
 import { RangeMismatchError } from './transferErrors';
-
-/** An entire resource of at most this size is read, to detect a mislabelled error page. */
-const MAX_INSPECTED_BYTES = 8192;
-const MARKUP_START = /^\s*(<[!?a-z]|\{\s*")/i;
 
 export interface PartTransfer {
   part: Part;
@@ -25,34 +20,18 @@ export interface PartResult {
   error: unknown;
 }
 
-async function isMarkup(
-  fileSystem: FileSystem,
-  path: string,
-): Promise<boolean> {
-  // Reading fails when the bytes are not UTF-8, as is usual for media.
-  return MARKUP_START.test(await fileSystem.readTextFile(path).catch(() => ''));
-}
-
 /** Returns the error of a body that arrived to its end with byteCount bytes, or null. */
-async function verifyBody(
-  fileSystem: FileSystem,
-  path: string,
-  byteCount: number,
-  extent: BodyExtent,
-): Promise<AppError | null> {
+function verifyLength(byteCount: number, extent: BodyExtent): AppError | null {
   const expectedBytes = extent.byteCount ?? byteCount;
-  const message = `Expected ${expectedBytes} bytes at ${path}, but received ${byteCount}.`;
+  const message = `Expected ${expectedBytes} bytes, but received ${byteCount}.`;
   if (byteCount < expectedBytes) {
     return new AppError('network_error', message);
   }
   if (byteCount > expectedBytes) {
     return new RangeMismatchError(message);
   }
-  const isInspected =
-    byteCount <= MAX_INSPECTED_BYTES &&
-    byteCount === (extent.resourceLength ?? byteCount);
-  return byteCount === 0 || (isInspected && (await isMarkup(fileSystem, path)))
-    ? new AppError('invalid_media', `${path} is empty or an error page.`)
+  return byteCount === 0
+    ? new AppError('invalid_media', 'The response body is empty.')
     : null;
 }
 
@@ -97,9 +76,7 @@ export async function transferPart(
   const byteCount = extent ? ((await fileSystem.getFileSize(path)) ?? 0) : 0;
   const hasEnded = !response.isInterrupted || byteCount === extent?.byteCount;
   const error =
-    extent && hasEnded
-      ? await verifyBody(fileSystem, path, byteCount, extent)
-      : response.error;
+    extent && hasEnded ? verifyLength(byteCount, extent) : response.error;
   const isResumablePrefix =
     extent?.isResumable &&
     byteCount > 0 &&
