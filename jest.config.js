@@ -17,6 +17,7 @@ const ESM_PACKAGES = [
   'uuid',
   'whatwg-url-minimum',
   'content-disposition',
+  'mediabunny/dist/modules',
 ];
 
 const sharedConfig = {
