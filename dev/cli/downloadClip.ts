@@ -40,20 +40,20 @@ function selectOption(
   return option;
 }
 
-/** endSec may be the clip's duration rounded up, since that is how a player displays it. */
+/** A clip's durationSec is rounded to whole seconds, so endSec is compared after rounding. */
 function validateTrimRange(trimRange: TrimRange, clip: ClipInfo): TrimRange {
+  const { startSec, endSec } = trimRange;
   const durationSec = clip.durationSec ?? Infinity;
-  const endSec = Math.min(trimRange.endSec, durationSec);
   if (
-    trimRange.startSec >= endSec ||
-    trimRange.endSec > Math.ceil(durationSec)
+    startSec >= Math.min(endSec, durationSec) ||
+    Math.round(endSec) > durationSec
   ) {
     throw new AppError(
       'invalid_trim_range',
-      `trimRange ${trimRange.startSec}-${trimRange.endSec} must be an ascending range within 0-${durationSec}.`,
+      `trimRange ${startSec}-${endSec} must be an ascending range within 0-${durationSec}.`,
     );
   }
-  return { startSec: trimRange.startSec, endSec };
+  return trimRange;
 }
 
 function createJobRequest(
