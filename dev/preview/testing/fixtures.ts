@@ -45,7 +45,7 @@ function createRemoteControls(page: Page): RemoteControls {
   ): RemoteControls[Name] {
     async function runCommand(...parameters: unknown[]): Promise<unknown> {
       const findAppFrame = (): Frame | null =>
-        page.frame({ url: url => url.pathname === APP_PAGE_PATH });
+        page.frame({ url: url => url.pathname.endsWith(APP_PAGE_PATH) });
       await expect
         .poll(findAppFrame, 'The app page must be open.')
         .not.toBeNull();
