@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { buildGraph, loadConfig } from 'metro';
+import { loadConfig, runBuild } from 'metro';
 import { dependencies } from '../../package.json';
 import { NATIVE_LICENCES, type LicenceEntry } from './nativeLicences';
 
@@ -21,12 +21,15 @@ function getPackageDirectory(packageName: string): string {
 
 /** Returns the directories of the packages in the release bundle, transitive ones included. */
 async function listBundledPackages(platform: string): Promise<string[]> {
-  const graph = await buildGraph(await loadConfig({ cwd: PROJECT_DIRECTORY }), {
-    entries: [path.join(PROJECT_DIRECTORY, 'index.js')],
+  const { map } = await runBuild(await loadConfig({ cwd: PROJECT_DIRECTORY }), {
+    entry: 'index.js',
     platform,
     dev: false,
+    minify: false,
+    sourceMap: true,
   });
-  return [...graph.dependencies.keys()].flatMap(
+  const modulePaths: string[] = JSON.parse(map).sources;
+  return modulePaths.flatMap(
     modulePath => PACKAGE_DIRECTORY_PATTERN.exec(modulePath)?.[0] ?? [],
   );
 }
