@@ -99,11 +99,9 @@ async function findAsset(
   if (!canGalleryHold(fileName)) {
     return null;
   }
-  const assetId = await (kind === 'video'
+  return kind === 'video'
     ? NativeGallery.findVideo(fileName, album)
-    : NativeGallery.findAudio(fileName));
-  // iOS resolves nil as undefined.
-  return assetId ?? null;
+    : NativeGallery.findAudio(fileName);
 }
 
 async function getAssetStatus(assetId: string): Promise<AssetStatus> {
