@@ -1,14 +1,16 @@
 import { z } from 'zod';
 import { AppError, throwIfAborted } from '../../domain/errors';
 import { parseJson } from '../../domain/json';
-import { formatSeconds, type ProcessingContext } from './ffmpegCommand';
+import type { ProcessingContext } from './ffmpegCommand';
 
 const MEDIA_ENTRIES = [
   'format=format_name,start_time,duration',
   'stream=index,codec_type,codec_name,width,sample_rate,channels,start_time,duration,extradata_hash',
   'stream_disposition=default,attached_pic',
-  'stream_tags=DURATION',
 ].join(':');
+
+/** A seek past the end of a file stops at its last keyframe. */
+const BEYOND_END_SEC = 10_000_000;
 
 /** ffprobe prints most numbers as strings, and omits a value that it does not know. */
 const numberSchema = z.coerce.number().optional();
@@ -24,7 +26,6 @@ const streamSchema = z.object({
   duration: numberSchema,
   extradata_hash: z.string().optional(),
   disposition: z.object({ default: z.number(), attached_pic: z.number() }),
-  tags: z.object({ DURATION: z.string().optional() }).optional(),
 });
 
 const mediaSchema = z.object({
@@ -84,16 +85,15 @@ export function probeInput(
   );
 }
 
-/** Reads from the keyframe before seekSec to EOF. Resolves with the last packet's end time, or 0. */
+/** Reads from the last keyframe to EOF. Resolves with the last packet's end time, or 0. */
 export async function probePacketEnd(
   context: ProcessingContext,
   inputArguments: string[],
-  seekSec: number,
 ): Promise<number> {
   const { packets } = await runFfprobe(
     context,
     [
-      ...(seekSec > 0 ? ['-read_intervals', `${formatSeconds(seekSec)}%`] : []),
+      ...['-read_intervals', `${BEYOND_END_SEC}%`],
       ...['-show_entries', 'packet=pts_time,duration_time'],
       ...inputArguments,
     ],
@@ -135,23 +135,4 @@ export function selectStreams(probe: MediaProbe): StreamSelection {
 
 export function listStreams({ video, audio }: StreamSelection): MediaStream[] {
   return [video, audio].filter(stream => stream !== null);
-}
-
-/** Returns the end of stream, measured from the start of the file. */
-export function getStreamEnd(
-  { format }: MediaProbe,
-  stream: MediaStream,
-): number | null {
-  // Matroska stores a track's end time only in this tag, as HH:MM:SS.fraction.
-  const taggedEndSec = stream.tags?.DURATION?.split(':').reduce(
-    (seconds, field) => seconds * 60 + Number(field),
-    0,
-  );
-  const endSec =
-    stream.duration === undefined
-      ? taggedEndSec
-      : (stream.start_time ?? 0) + stream.duration;
-  return endSec
-    ? endSec - Math.max(0, format.start_time ?? 0)
-    : (format.duration ?? null);
 }

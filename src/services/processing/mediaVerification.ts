@@ -14,7 +14,6 @@ import {
 } from './mediaProbe';
 
 const ELEMENTARY_AUDIO_FORMATS = ['aac', 'mp3', 'ac3', 'eac3'];
-const TAIL_DURATION_SEC = 1;
 
 /** Returns the streams that an output of this kind holds, or throws when a required one is absent. */
 export function requireStreams(
@@ -60,7 +59,7 @@ export function hasExactDuration({ format }: MediaProbe): boolean {
   );
 }
 
-/** lookupDurationSec can come from a page's metadata, so only a large shortfall is a failure. */
+/** lookupDurationSec can be rounded, or be that of a page's longest source, so only a large shortfall is a failure. */
 export function verifyLookupDuration(
   probe: MediaProbe,
   lookupDurationSec: number | null,
@@ -69,7 +68,7 @@ export function verifyLookupDuration(
     verifyMinimumDuration(
       Number(probe.format.duration),
       lookupDurationSec,
-      Math.max(1.5, lookupDurationSec / 10),
+      1 + lookupDurationSec / 5,
     );
   }
 }
@@ -81,16 +80,14 @@ export async function verifyFile(
   expectation: MediaExpectation,
 ): Promise<VerifiedMedia> {
   const inputArguments = createInputArguments(path);
-  const probe = await probeInput(context, inputArguments);
+  const [probe, packetEndSec] = await Promise.all([
+    probeInput(context, inputArguments),
+    probePacketEnd(context, inputArguments).catch(() => 0),
+  ]);
   requireStreams(selectStreams(probe), expectation);
   verifyLookupDuration(probe, expectation.durationSec);
   const durationSec = probe.format.duration ?? null;
   if (durationSec !== null && hasExactDuration(probe)) {
-    const packetEndSec = await probePacketEnd(
-      context,
-      inputArguments,
-      durationSec - TAIL_DURATION_SEC,
-    );
     verifyMinimumDuration(packetEndSec, durationSec);
   }
   return { durationSec };

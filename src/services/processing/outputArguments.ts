@@ -29,10 +29,11 @@ const AUDIO_FILTERS =
 
 /**
  * A period's audio outlasts its video by the encoder's padding, and each overlap would delay the
- * audio further. This drops a packet whose midpoint precedes the end of the last one kept.
+ * audio further. Variable 0 is the end of the audio kept so far, which restarts after a hole. A
+ * packet is dropped when its midpoint precedes that time.
  */
 const OVERLAP_FILTER =
-  "noise=amount=0:drop='if(gt(n,0)*lt(dts+duration/2,ld(0)),1,0*st(0,dts+duration))'";
+  "noise=amount=0:drop='if(gt(n,0)*lt(dts+duration/2,ld(0)),1,0*st(0,duration+if(eq(n,0)+gt(dts-ld(0),duration),dts,ld(0))))'";
 
 const MUXER_ARGUMENTS = {
   mp4: ['-movflags', '+faststart', '-f', 'mp4'],

@@ -8,13 +8,13 @@ import {
   type ProcessingContext,
 } from './ffmpegCommand';
 import {
-  getStreamEnd,
-  listStreams,
   probeInput,
+  probePacketEnd,
   selectStreams,
   type MediaProbe,
 } from './mediaProbe';
 import {
+  getDurationTolerance,
   hasExactDuration,
   requireStreams,
   verifyLookupDuration,
@@ -36,7 +36,10 @@ function getSeekTime({ format }: MediaProbe, startSec: number): number {
     : startSec;
 }
 
-/** FFmpeg exits with 0 at the end of a truncated input, so the output's duration is what detects one. */
+/**
+ * FFmpeg exits with 0 at the end of a truncated input. A short output can also come from a track
+ * that is shorter than its file, so the input's last packets decide.
+ */
 export async function transcodeFile(
   context: ProcessingContext,
   request: TranscodeRequest,
@@ -51,11 +54,7 @@ export async function transcodeFile(
   );
   verifyLookupDuration(inputProbe, input.durationSec);
   const declaredEndSec = hasExactDuration(inputProbe)
-    ? Math.max(
-        ...listStreams(streams).map(stream =>
-          Number(getStreamEnd(inputProbe, stream)),
-        ),
-      )
+    ? Number(inputProbe.format.duration)
     : null;
   const seekSec = getSeekTime(inputProbe, trimRange?.startSec ?? 0);
   const outputRange = intersectTrimRange(trimRange, {
@@ -77,9 +76,16 @@ export async function transcodeFile(
       ? durationSec
       : (inputProbe.format.duration ?? input.durationSec),
   });
-  verifyMinimumDuration(
-    outputProbe.format.duration ?? 0,
-    declaredEndSec === null ? 0 : durationSec,
-  );
+  const outputDurationSec = outputProbe.format.duration ?? 0;
+  verifyMinimumDuration(outputDurationSec, 0);
+  if (
+    declaredEndSec !== null &&
+    outputDurationSec < durationSec - getDurationTolerance(durationSec)
+  ) {
+    verifyMinimumDuration(
+      await probePacketEnd(context, inputArguments),
+      declaredEndSec,
+    );
+  }
   return outputProbe;
 }

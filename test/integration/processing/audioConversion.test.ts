@@ -157,3 +157,16 @@ describe.each([
     await expectAudio(outputPath, 3.8, 1.8);
   });
 });
+
+test('converts an audio track that is shorter than its video', async () => {
+  const path = await generateFile(
+    'video.mkv',
+    `${H264_ARGUMENTS} -af atrim=0:6`,
+  );
+
+  await expectAudio(
+    await transcodeInput(createFileInput(path), { container: 'mp3' }),
+    6,
+    5,
+  );
+});

@@ -1,3 +1,5 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { probeMedia } from '../../support/probeMedia';
 import {
   expectAudio,
@@ -5,8 +7,10 @@ import {
   listCodecs,
 } from './mediaAssertions';
 import {
+  createDirectory,
   createHlsInput,
   executeFfmpeg,
+  generateFile,
   generateSeparateTracks,
   generateTrack,
   H264_ARGUMENTS,
@@ -298,4 +302,60 @@ test.each(['mp3', 'm4a'])('trims a muxed stream to %s', async container => {
   });
 
   await expectAudio(outputPath, 3.8, 1.8);
+});
+
+test('remuxes byte ranges of one fragmented file', async () => {
+  const playlistPath = await generateFile(
+    'index.m3u8',
+    `${H264_ARGUMENTS} -hls_time 2 -hls_playlist_type vod -hls_segment_type fmp4 -hls_flags single_file`,
+  );
+  const bytes = readFileSync(playlistPath.replace(/m3u8$/, 'm4s'));
+  const ranges = readFileSync(playlistPath, 'utf8').matchAll(/(\d+)@(\d+)/g);
+  const [initPath, ...paths] = [...ranges].map(([, length, offset]) => {
+    const path = join(createDirectory(), 'range.ts');
+    writeFileSync(
+      path,
+      bytes.subarray(Number(offset), Number(offset) + Number(length)),
+    );
+    return path;
+  });
+
+  const outputPath = await transcodeTrack(
+    mapSegments(tracks.fmp4, (segment, index) => ({
+      ...segment,
+      initPath,
+      path: paths[index],
+    })),
+  );
+
+  await expectSynchronizedVideo(outputPath, 8, [5]);
+});
+
+test('remuxes across the 33-bit wrap of MPEG-TS timestamps', async () => {
+  const track = await generateTrack({
+    outputArguments: `${H264_ARGUMENTS} -output_ts_offset 95439`,
+  });
+
+  await expectSynchronizedVideo(await transcodeTrack(track), 8, [5]);
+});
+
+test('stays in sync after a gap in the separate audio only', async () => {
+  const { mainTrack, audioTrack } = separateTracks.mpegts;
+
+  const outputPath = await transcodeInput(
+    createHlsInput(mainTrack, replaceWithGap(audioTrack, 1)),
+  );
+
+  await expectSynchronizedVideo(outputPath, 8, [5]);
+});
+
+test('does not accumulate audio delay over many discontinuities', async () => {
+  const track = await generateTrack({ durationSec: 2, markerSec: 1 });
+  const markerTimes = Array.from({ length: 12 }, (_, index) => 1 + 2 * index);
+
+  const outputPath = await transcodeTrack(
+    joinTracks(...markerTimes.map(() => track)),
+  );
+
+  await expectSynchronizedVideo(outputPath, 24, markerTimes);
 });

@@ -61,10 +61,14 @@ function corruptSegment(track, segmentIndex, createContent) {
   );
 }
 
-function truncateFile(path) {
+function createTruncatedCopy(path) {
   const bytes = readFileSync(path);
-  writeFileSync(path, bytes.subarray(0, Math.floor(bytes.length * 0.7)));
-  return path;
+  const truncatedPath = join(createDirectory(), basename(path));
+  writeFileSync(
+    truncatedPath,
+    bytes.subarray(0, Math.floor(bytes.length * 0.6)),
+  );
+  return truncatedPath;
 }
 
 describe.each(Object.entries(CORRUPTIONS))(
@@ -188,7 +192,7 @@ describe.each([
   });
 
   test('fails verification when it is truncated', async () => {
-    const path = truncateFile(await generateSource());
+    const path = createTruncatedCopy(await generateSource());
 
     await expect(
       transcoder.verifyFile(path, expectation),
@@ -197,14 +201,16 @@ describe.each([
 
   test('is not converted when it is truncated', async () => {
     await expectInvalidMedia(
-      createFileInput(truncateFile(await generateSource())),
+      createFileInput(createTruncatedCopy(await generateSource())),
       { container: 'm4a' },
     );
   });
 });
 
 test('refuses a truncated MPEG-TS file by the duration from the lookup', async () => {
-  const path = truncateFile(await generateFile('video.ts', H264_ARGUMENTS));
+  const path = createTruncatedCopy(
+    await generateFile('video.ts', H264_ARGUMENTS),
+  );
 
   await expectInvalidMedia(createFileInput(path, 8));
 });

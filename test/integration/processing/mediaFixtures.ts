@@ -51,11 +51,23 @@ function createSourceArguments({
     -f lavfi -i aevalsrc='${marker}*sin(6000*t)/2':s=${sampleRate}:d=${durationSec}`;
 }
 
+const generatedDirectories = new Map();
+
+/** Resolves with the directory of commandLine's output, which tests share and must not modify. */
+function generateMedia(commandLine) {
+  if (!generatedDirectories.has(commandLine)) {
+    const directory = createDirectory();
+    generatedDirectories.set(
+      commandLine,
+      executeFfmpeg(commandLine, directory).then(() => directory),
+    );
+  }
+  return generatedDirectories.get(commandLine);
+}
+
 export async function generateFile(name, outputArguments, sourceOptions = {}) {
-  const directory = createDirectory();
-  await executeFfmpeg(
+  const directory = await generateMedia(
     `${createSourceArguments(sourceOptions)} ${outputArguments} ${name}`,
-    directory,
   );
   return join(directory, name);
 }
@@ -81,12 +93,10 @@ export async function generateTrack({
   segmentSec = 2,
   ...sourceOptions
 } = {}) {
-  const directory = createDirectory();
-  await executeFfmpeg(
+  const directory = await generateMedia(
     `${createSourceArguments(sourceOptions)} ${outputArguments} -c:a aac
     -f hls -hls_time ${segmentSec} -hls_playlist_type vod -hls_segment_type ${segmentType}
     -hls_fmp4_init_filename init.ts -hls_segment_filename %d.ts index.m3u8`,
-    directory,
   );
   return readTrack(directory, 'index.m3u8');
 }

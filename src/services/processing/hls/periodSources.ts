@@ -6,31 +6,13 @@ import {
   runFfmpeg,
   type ProcessingContext,
 } from '../ffmpegCommand';
-import {
-  listAudioStreams,
-  listStreams,
-  probeInput,
-  selectStreams,
-  type MediaStream,
-  type StreamSelection,
-} from '../mediaProbe';
+import type { MediaStream, StreamSelection } from '../mediaProbe';
 import { requireStreams } from '../mediaVerification';
 import { createMapArguments } from '../outputArguments';
 import { getStreamExpectation } from '../outputWriter';
-import {
-  createPeriodInputArguments,
-  writePeriodPlaylist,
-} from './localPlaylists';
+import { createPeriodInputArguments } from './localPlaylists';
 import type { Period } from './periods';
-
-const PROBE_CONCURRENCY = 4;
-
-interface PeriodSource {
-  period: Period;
-  path: string;
-  streams: StreamSelection;
-  mainTrackDelaySec: number;
-}
+import { probePeriods, type PeriodSource } from './probePeriods';
 
 /** One file for each period. The selected streams have the same index and format in every file. */
 export interface PeriodSources {
@@ -39,66 +21,6 @@ export interface PeriodSources {
   hasVaryingParameterSets: boolean;
   /** The time from the first packet of the selected streams to the main track's first frame. */
   mainTrackDelaySec: number;
-}
-
-async function probePeriod(
-  context: ProcessingContext,
-  request: TranscodeRequest,
-  period: Period,
-  periodIndex: number,
-): Promise<PeriodSource> {
-  const path = await writePeriodPlaylist(
-    context,
-    period,
-    `${request.workDirectory}/period-${periodIndex}`,
-  );
-  const probe = await probeInput(context, createPeriodInputArguments(path));
-  const { video, audio } = selectStreams(probe);
-  const isVideo = getStreamExpectation(request).kind === 'video';
-  // The separate track's stream follows any audio that the main track embeds.
-  const separateAudio =
-    period.audioSegments.length > 0
-      ? listAudioStreams(probe).at(-1)
-      : undefined;
-  const streams = {
-    video: isVideo ? video : null,
-    audio: separateAudio ?? audio,
-  };
-  const mainStartSec = (video ?? audio)?.start_time ?? 0;
-  const firstPacketSec = Math.min(
-    ...listStreams(streams).map(stream => stream.start_time ?? mainStartSec),
-  );
-  return {
-    period,
-    path,
-    streams,
-    mainTrackDelaySec: mainStartSec - firstPacketSec,
-  };
-}
-
-async function probePeriods(
-  context: ProcessingContext,
-  request: TranscodeRequest,
-  periods: Period[],
-): Promise<PeriodSource[]> {
-  const sources: PeriodSource[] = [];
-  while (sources.length < periods.length) {
-    const startIndex = sources.length;
-    const results = await Promise.allSettled(
-      periods
-        .slice(startIndex, startIndex + PROBE_CONCURRENCY)
-        .map((period, offset) =>
-          probePeriod(context, request, period, startIndex + offset),
-        ),
-    );
-    for (const result of results) {
-      if (result.status === 'rejected') {
-        throw result.reason;
-      }
-      sources.push(result.value);
-    }
-  }
-  return sources;
 }
 
 function getAudioFormat(audio: MediaStream | null): string {

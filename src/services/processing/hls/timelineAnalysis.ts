@@ -16,13 +16,12 @@ export function getDeclaredDurations(periods: Period[]): number[] {
   );
 }
 
-/** Returns the sum of the errors that rounding can have put in the EXTINF values of segments. */
+/** Returns the error that the EXTINF values can add up to. Some playlists repeat the full duration for a short last segment. */
 export function getRoundingTolerance(segments: TimedSegment[]): number {
-  return sumValues(
-    segments.map(({ durationSec }) =>
-      Number.isInteger(durationSec) ? Math.min(1, durationSec / 2) : 0.1,
-    ),
+  const roundingErrors = segments.map(({ durationSec }) =>
+    Number.isInteger(durationSec) ? Math.min(1, durationSec / 2) : 0.1,
   );
+  return sumValues(roundingErrors) + (segments.at(-1)?.durationSec ?? 0);
 }
 
 /** Whether a stream of a track lacks more time than the track's EXT-X-GAP segments declare. */
