@@ -45,7 +45,7 @@ export const ERROR_TEXTS: Record<ErrorCode, ErrorText> = {
   },
   protected: {
     message: "This video is protected and can't be saved",
-    hint: 'Ask its owner for an unprotected copy.',
+    hint: 'Ask its owner for a copy.',
   },
   live_stream: {
     message: "Live streams can't be saved",

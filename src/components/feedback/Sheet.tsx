@@ -2,6 +2,7 @@ import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { useColors } from '../../theme/colorScheme';
 import {
   MAX_COLUMN_WIDTH,
@@ -34,6 +35,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const colors = useColors();
   const { height } = useWindowDimensions();
+  const { bottomOffset } = useLayoutMetrics();
+  const scrollRef = useRef<ScrollView>(null);
   const sheetRef = useRef<TrueSheet>(null);
 
   const isClosing = useRef(false);
@@ -60,6 +63,8 @@ export function Sheet({
   return (
     <TrueSheet
       ref={sheetRef}
+      scrollableRef={scrollRef}
+      insetAdjustment="never"
       detents={['auto']}
       initialDetentIndex={0}
       draggable={isDraggable}
@@ -70,11 +75,14 @@ export function Sheet({
       onDidDismiss={onClose}
     >
       <ScrollView
-        nestedScrollEnabled
+        ref={scrollRef}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: bottomOffset + SPACING.sm },
+        ]}
       >
         <Typography
           accessibilityRole="header"
@@ -92,7 +100,7 @@ export function Sheet({
 const styles = StyleSheet.create({
   content: {
     gap: SPACING.md,
-    padding: SCREEN_MARGIN,
+    paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.xxxl,
   },
 });
