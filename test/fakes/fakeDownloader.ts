@@ -223,7 +223,10 @@ export function createFakeDownloader(fileSystem, platform = 'android') {
         Promise.resolve().then(() => advanceTransfer(transfer));
       });
     },
-    listDetachedTransfers: async () => [...detachedTransfers.keys()],
+    listDetachedTransfers: async () => [
+      ...detachedTransfers.keys(),
+      ...resumableBytes.keys(),
+    ],
     async discardTransfers(directoryPath) {
       [resumableBytes, detachedTransfers].forEach(entries =>
         [...entries.keys()]

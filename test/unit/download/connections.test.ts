@@ -3,7 +3,12 @@ import {
   createStreamClip,
   getExpectedContent,
 } from './clipFixtures';
-import { advanceTime, PLATFORMS, startHarness } from './serviceHarness';
+import {
+  advanceTime,
+  createPendingPromise,
+  PLATFORMS,
+  startHarness,
+} from './serviceHarness';
 
 const LARGE_CLIP = createFileClip('a', { byteLength: 62e6 });
 
@@ -170,6 +175,38 @@ describe('the background', () => {
       request => request.allowsMobileData,
     );
     expect(new Set(values)).toEqual(new Set([false]));
+  });
+
+  test('turning Wi-Fi only on submits the open iOS transfers again', async () => {
+    const { harness } = await leaveForeground('ios');
+    harness.downloader.requests.length = 0;
+
+    await harness.setSettings({ wifiOnly: true });
+
+    const values = harness.downloader.requests.map(
+      request => request.allowsMobileData,
+    );
+    expect(values).toEqual(Array(48).fill(false));
+  });
+
+  test('all detached transfers are adopted at once in the foreground', async () => {
+    const { harness } = await leaveForeground('ios');
+    harness.killProcess();
+    harness.appLifecycle.setForeground(true);
+    harness.downloader.downloadFile = jest.fn(createPendingPromise);
+
+    await harness.launchProcess();
+
+    expect(harness.downloader.downloadFile).toHaveBeenCalledTimes(48);
+  });
+
+  test('the bytes of detached transfers count toward the required space', async () => {
+    const { harness, jobId } = await leaveForeground('ios');
+    harness.fileSystem.capacityBytes = 125e6;
+
+    await harness.restartProcess();
+
+    expect(harness.getJob(jobId).state).toBe('completed');
   });
 
   test('an iOS transfer does not stall in the background', async () => {

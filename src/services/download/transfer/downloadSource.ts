@@ -2,11 +2,15 @@ import { AppError, throwIfAborted } from '../../../domain/errors';
 import type { DownloadContext, JobRun } from '../jobRun';
 import { waitForDelay } from '../promises';
 import { createByteMeter } from './byteMeter';
-import { countStoredBytes, readInventory } from './inventory';
+import {
+  countStoredBytes,
+  getUnverifiedPath,
+  readInventory,
+} from './inventory';
 import { joinParts } from './joinParts';
 import { readManifest, type Manifest } from './manifest';
 import { runPartPool } from './partPool';
-import { listMissingParts } from './parts';
+import { listMissingParts, type Part } from './parts';
 import { planSource, type SourcePlan } from './planSource';
 import { createRetryPolicy } from './retryPolicy';
 import { transferPart } from './transferPart';
@@ -34,17 +38,15 @@ async function replaceManifest(
   );
 }
 
-/** Removes what a killed process was writing, except transfers that the system can hand back. */
-async function removeUnverifiedFiles(
-  { fileSystem, downloader }: DownloadContext,
-  unverifiedPaths: readonly string[],
+async function requireFreeBytes(
+  { fileSystem }: DownloadContext,
+  requiredBytes: number,
 ): Promise<void> {
-  if (unverifiedPaths.length > 0) {
-    const detachedPaths = new Set(await downloader.listDetachedTransfers());
-    await Promise.all(
-      unverifiedPaths
-        .filter(path => !detachedPaths.has(path))
-        .map(path => fileSystem.removePath(path)),
+  const freeBytes = await fileSystem.getFreeBytes();
+  if (freeBytes < requiredBytes) {
+    throw new AppError(
+      'not_enough_storage',
+      `The job needs ${requiredBytes} bytes, but ${freeBytes} are free.`,
     );
   }
 }
@@ -55,28 +57,31 @@ async function downloadMissingParts(
   run: JobRun,
   plan: SourcePlan,
 ): Promise<void> {
-  const { fileSystem, jobFiles } = context;
-  await fileSystem.createDirectory(run.paths.partsDirectory);
-  const inventory = await readInventory(fileSystem, run.paths);
-  await removeUnverifiedFiles(context, inventory.unverifiedPaths);
-  const meter = createByteMeter(
-    plan,
-    inventory,
-    jobFiles.getUnverifiedBytes(run.job.id),
-    run.progress,
+  const { fileSystem, downloader, jobFiles } = context;
+  const { job, paths, progress } = run;
+  await fileSystem.createDirectory(paths.partsDirectory);
+  const inventory = await readInventory(fileSystem, paths);
+  const detachedPaths = new Set(await downloader.listDetachedTransfers());
+  // A file that a killed process was writing is usable only if the system has its response.
+  const staleFiles = inventory.unverifiedFiles.filter(
+    ({ path }) => !detachedPaths.has(path),
   );
-
-  const requiredBytes = plan.requiredBytes - countStoredBytes(inventory);
-  const freeBytes = await fileSystem.getFreeBytes();
-  if (freeBytes < requiredBytes) {
-    throw new AppError(
-      'not_enough_storage',
-      `The job needs ${requiredBytes} bytes, but ${freeBytes} are free.`,
-    );
-  }
+  await Promise.all(staleFiles.map(({ path }) => fileSystem.removePath(path)));
+  const unverifiedBytes = jobFiles.getUnverifiedBytes(job.id);
+  const meter = createByteMeter(plan, inventory, unverifiedBytes, progress);
+  const usedBytes = inventory.unverifiedFiles
+    .filter(({ path }) => detachedPaths.has(path))
+    .reduce((sum, file) => sum + file.byteLength, countStoredBytes(inventory));
+  await requireFreeBytes(context, plan.requiredBytes - usedBytes);
 
   const parts = listMissingParts(plan.resources, inventory);
-  await runPartPool(context, run, parts, transfer =>
+  const isDetached = (part: Part): boolean =>
+    detachedPaths.has(getUnverifiedPath(paths, part));
+  const poolParts = {
+    newParts: parts.filter(part => !isDetached(part)),
+    detachedParts: parts.filter(isDetached),
+  };
+  await runPartPool(context, run, poolParts, transfer =>
     transferPart(context, run, meter, transfer),
   );
   if (!(await joinParts(context, run, plan.manifest.resourceNames))) {

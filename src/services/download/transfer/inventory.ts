@@ -17,7 +17,7 @@ export interface Inventory {
   inputLengths: Map<string, number>;
   partialResources: Map<string, PartialResource>;
   /** Destinations of transfers that were never verified. */
-  unverifiedPaths: string[];
+  unverifiedFiles: { path: string; byteLength: number }[];
 }
 
 export function getUnverifiedPath(paths: JobPaths, part: Part): string {
@@ -50,12 +50,13 @@ export async function readInventory(
       inputEntries.map(({ name, byteLength }) => [name, byteLength]),
     ),
     partialResources: new Map(),
-    unverifiedPaths: [],
+    unverifiedFiles: [],
   };
   partEntries.forEach(entry => {
     const [, name, offset, length] = STORED_PART_NAME.exec(entry.name) ?? [];
     if (name === undefined || entry.byteLength === 0) {
-      inventory.unverifiedPaths.push(`${partsDirectory}/${entry.name}`);
+      const path = `${partsDirectory}/${entry.name}`;
+      inventory.unverifiedFiles.push({ path, byteLength: entry.byteLength });
     } else if (!inventory.inputLengths.has(name)) {
       const resource = inventory.partialResources.get(name) ?? {
         resourceLength: Number(length),

@@ -9,10 +9,16 @@ import type { Part } from './parts';
 import { isRetryable, mayBeConnectionRefusal } from './transferErrors';
 import type { PartResult, PartTransfer } from './transferPart';
 
+interface PoolParts {
+  newParts: readonly Part[];
+  /** Parts that the system already holds. All are adopted at once, so that Pause stops them. */
+  detachedParts: readonly Part[];
+}
+
 interface Task {
   part: Part;
   controller: AbortController;
-  /** Null in an iOS batch, whose connections the system limits. */
+  /** Null for a batched or detached iOS transfer, whose connections the system limits. */
   lease: ConnectionLease | null;
   isWaiting: boolean;
 }
@@ -22,12 +28,17 @@ interface Task {
  * the other parts continue, but no new one starts until one of them succeeds.
  */
 export async function runPartPool(
-  { connectionLimiter, downloader, appLifecycle }: DownloadContext,
+  {
+    connectionLimiter,
+    downloader,
+    appLifecycle,
+    settingsStore,
+  }: DownloadContext,
   { job, signal }: JobRun,
-  parts: readonly Part[],
+  { newParts, detachedParts }: PoolParts,
   transferPart: (transfer: PartTransfer) => Promise<PartResult>,
 ): Promise<void> {
-  const partStack = [...parts].reverse();
+  const partStack = [...newParts].reverse();
   const tasks = new Set<Task>();
   let retryableError: unknown = null;
   let fatalError: unknown = null;
@@ -119,19 +130,32 @@ export async function runPartPool(
     }
   }
 
-  const unsubscribe = appLifecycle.subscribe(() => {
-    if (shouldSubmitBatch()) {
-      abortWaitingTasks();
-      startTasks();
-    }
-  });
+  throwIfAborted(signal);
+  const subscriptions = [
+    appLifecycle.subscribe(() => {
+      if (shouldSubmitBatch()) {
+        abortWaitingTasks();
+        startTasks();
+      }
+    }),
+    // A transfer keeps the allowsMobileData of its request, so it is submitted again.
+    settingsStore.subscribe(({ wifiOnly }, previousSettings) => {
+      if (
+        downloader.runsWhileSuspended &&
+        wifiOnly !== previousSettings.wifiOnly
+      ) {
+        abortAllTasks();
+      }
+    }),
+  ];
   signal.addEventListener('abort', abortAllTasks);
   await new Promise<void>(resolve => {
     resolveDrained = resolve;
+    detachedParts.forEach(part => runTask(part, true));
     startTasks();
   });
   signal.removeEventListener('abort', abortAllTasks);
-  unsubscribe();
+  subscriptions.forEach(unsubscribe => unsubscribe());
 
   throwIfAborted(signal);
   if (fatalError !== null || retryableError !== null) {
