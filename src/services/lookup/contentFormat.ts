@@ -85,6 +85,12 @@ export function getFormatByText(bytes: Uint8Array): ContentFormat | null {
   return findFormat(TEXT_PATTERNS, text);
 }
 
+export function isFileFormat(
+  format: ContentFormat | null,
+): format is FileFormat {
+  return format !== null && !isDocumentFormat(format);
+}
+
 export function isDocumentFormat(format: ContentFormat | null): boolean {
   return format === 'page' || format === 'playlist';
 }

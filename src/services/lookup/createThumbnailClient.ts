@@ -8,7 +8,7 @@ import { readAscii } from './contentFormat';
 import { MAX_THUMBNAIL_BYTES } from './limits';
 import { fetchWhole } from './network/responses';
 import type { Session, SessionRunner } from './network/session';
-import { yieldWhenDue } from './timeSlice';
+import { runInTimeSlice } from './timeSlice';
 
 const MAX_REMEMBERED_COUNT = 4;
 // A multiple of 3, so that the encoded chunks need no padding between them.
@@ -33,8 +33,8 @@ async function encodeBase64(
 ): Promise<string> {
   const chunks: string[] = [];
   for (let offset = 0; offset < bytes.length; offset += BASE64_CHUNK_BYTES) {
-    await yieldWhenDue(signal);
-    chunks.push(toBase64(bytes.subarray(offset, offset + BASE64_CHUNK_BYTES)));
+    const chunk = bytes.subarray(offset, offset + BASE64_CHUNK_BYTES);
+    chunks.push(await runInTimeSlice(signal, () => toBase64(chunk)));
   }
   return chunks.join('');
 }

@@ -1,4 +1,3 @@
-import { AppError } from '../../domain/errors';
 import type { HttpResponse, ResponseHead } from '../../domain/interfaces/http';
 import {
   getFormatByMimeType,
@@ -16,8 +15,8 @@ import {
 } from './limits';
 import {
   createRangeHeaders,
-  fetchWhole,
   getMimeType,
+  isCompressed,
   isSuccess,
   parseContentRange,
   requireSuccess,
@@ -40,18 +39,6 @@ export interface Probe extends ResponseHead {
   acceptsRanges: boolean;
 }
 
-export interface TextDocument {
-  url: string;
-  bytes: Uint8Array;
-}
-
-const DOCUMENT_LIMITS = {
-  page: { maxBytes: MAX_PAGE_BYTES, errorCode: 'page_too_large' },
-  playlist: { maxBytes: MAX_PLAYLIST_BYTES, errorCode: 'playlist_too_large' },
-} as const;
-
-type DocumentFormat = keyof typeof DOCUMENT_LIMITS;
-
 function getDeclaredFormat(
   head: ResponseHead,
   url: string,
@@ -66,11 +53,19 @@ function getByteLength(response: HttpResponse): number | null {
   if (response.status === 206) {
     return parseContentRange(response)?.totalLength ?? null;
   }
-  const isCompressed = /gzip|br|deflate|zstd/i.test(
-    response.headers['content-encoding'] ?? '',
-  );
+
   const contentLength = Number(response.headers['content-length']) || null;
-  return response.body?.length ?? (isCompressed ? null : contentLength);
+  return (
+    response.body?.length ?? (isCompressed(response) ? null : contentLength)
+  );
+}
+
+/** Object stores send a file that was uploaded compressed as it is, and a range of that is useless. */
+function isRangeRefused(head: ResponseHead): boolean {
+  return (
+    head.status === RANGE_NOT_SATISFIABLE ||
+    (isSuccess(head) && isCompressed(head))
+  );
 }
 
 function createProbe(response: HttpResponse, requestedUrl: string): Probe {
@@ -123,9 +118,10 @@ export async function probeUrl(
     const response = await session.sendRequest({
       url: targetUrl,
       headers: isRanged ? createRangeHeaders(0, PROBE_BYTES) : {},
-      getBodyLimit,
+      getBodyLimit: head =>
+        isRanged && isRangeRefused(head) ? 0 : getBodyLimit(head),
     });
-    return isRanged && response.status === RANGE_NOT_SATISFIABLE
+    return isRanged && isRangeRefused(response)
       ? sendProbe(targetUrl, false)
       : createProbe(response, url);
   }
@@ -142,38 +138,4 @@ export async function probeUrl(
 
 export function isProbeComplete({ bytes, byteLength }: Probe): boolean {
   return bytes !== null && bytes.length === byteLength;
-}
-
-function createTooLargeError(format: DocumentFormat): AppError {
-  const { maxBytes, errorCode } = DOCUMENT_LIMITS[format];
-  return new AppError(errorCode, `The ${format} exceeds ${maxBytes} bytes.`);
-}
-
-export async function fetchDocument(
-  session: Session,
-  url: string,
-  format: DocumentFormat,
-): Promise<TextDocument> {
-  const { maxBytes } = DOCUMENT_LIMITS[format];
-  const { finalUrl, body } = await fetchWhole(session, url, maxBytes);
-  if (!body) {
-    throw createTooLargeError(format);
-  }
-  return { url: finalUrl, bytes: body };
-}
-
-/** Returns the whole document, with a second request when probe holds only a range of it. */
-export async function completeDocument(
-  session: Session,
-  probe: Probe,
-  format: DocumentFormat,
-): Promise<TextDocument> {
-  const { url, bytes, byteLength, status } = probe;
-  const isPastLimit = (byteLength ?? 0) > DOCUMENT_LIMITS[format].maxBytes;
-  if (isPastLimit || (!bytes && status !== 206)) {
-    throw createTooLargeError(format);
-  }
-  return bytes && isProbeComplete(probe)
-    ? { url, bytes }
-    : fetchDocument(session, url, format);
 }

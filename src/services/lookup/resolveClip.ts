@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { clipInfoSchema, type ClipInfo } from '../../domain/clip';
 import { createNoVideoError } from './alternatives';
 import type { PlaylistCache } from './hls/playlistCache';
-import { mergeSources } from './mediaSource';
+import { mergeSources } from './mergeSources';
 import type { AllowedUrl, Session } from './network/session';
 import { resolvePage } from './page/resolvePage';
 import { probeUrl } from './probe';

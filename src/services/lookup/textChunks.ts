@@ -1,7 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { yieldWhenDue } from './timeSlice';
+import { runInTimeSlice } from './timeSlice';
 
-// About 3 ms of HTML parsing on Hermes.
+// At most about 10 ms of HTML parsing on Hermes.
 const CHUNK_BYTES = 4096;
 
 /** Decodes bytes chunk by chunk, yielding to the event loop in between. */
@@ -13,12 +13,10 @@ export async function forEachTextChunk(
 ): Promise<void> {
   const decoder = new TextDecoder(encoding);
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    await yieldWhenDue(signal);
     const end = offset + CHUNK_BYTES;
-    handleChunk(
-      decoder.decode(bytes.subarray(offset, end), {
-        stream: end < bytes.length,
-      }),
+    const chunk = bytes.subarray(offset, end);
+    await runInTimeSlice(signal, () =>
+      handleChunk(decoder.decode(chunk, { stream: end < bytes.length })),
     );
   }
 }

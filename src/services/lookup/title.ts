@@ -3,13 +3,14 @@ import { getFormatByFileName, getLastPathSegment } from './contentFormat';
 import type { Probe } from './probe';
 
 const MAX_TITLE_LENGTH = 300;
+const SPACES_AND_CONTROLS = /(\s|[^ -~\xa0-\uffff])+/g;
 
 /** Returns text on one line and within MAX_TITLE_LENGTH, or null when nothing visible remains. */
 export function normalizeTitle(text: string | null): string | null {
   const line = (text ?? '')
     .trim()
     .slice(0, 10 * MAX_TITLE_LENGTH)
-    .replace(/[\s\p{Cc}]+/gu, ' ');
+    .replace(SPACES_AND_CONTROLS, ' ');
   return Array.from(line).slice(0, MAX_TITLE_LENGTH).join('').trim() || null;
 }
 

@@ -111,6 +111,7 @@ export async function readMovieBox(
   if (!movie) {
     return null;
   }
+  // findBox reads a large-size header for every child, so it can look past the last one.
   await reader.readRange(movie.contentStart, movie.end + MAX_BOX_HEADER_BYTES);
   const movieHeader = await readFields(reader, movie, 'mvhd');
   const timescale = readUnsigned(

@@ -15,6 +15,8 @@ const MAX_PART_COUNT = 8;
 export interface RangeReader {
   /** The readable length: the file's, or that of the bytes in memory when ranges are unavailable. */
   readonly size: number;
+  /** True when the file continues past size. */
+  readonly isTruncated: boolean;
   /** Requests the bytes that are not in memory, and continues up to readAheadEnd if it does. */
   readRange(
     start: number,
@@ -28,9 +30,25 @@ interface Chunk {
   bytes: Uint8Array;
 }
 
-export function createMemoryReader(bytes: Uint8Array): RangeReader {
+function concatenate(pieces: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(
+    pieces.reduce((sum, { length }) => sum + length, 0),
+  );
+  let offset = 0;
+  for (const piece of pieces) {
+    bytes.set(piece, offset);
+    offset += piece.length;
+  }
+  return bytes;
+}
+
+export function createMemoryReader(
+  bytes: Uint8Array,
+  isTruncated: boolean,
+): RangeReader {
   return {
     size: bytes.length,
+    isTruncated,
     readRange: async (start, end) => bytes.subarray(start, end),
   };
 }
@@ -91,9 +109,10 @@ export function createHttpReader(
 
   return {
     size,
+    isTruncated: false,
     async readRange(start, requestedEnd, readAheadEnd = requestedEnd) {
       const end = Math.min(requestedEnd, size);
-      const pieces: Chunk[] = [];
+      const pieces: Uint8Array[] = [];
       let offset = start;
       while (offset < end) {
         const chunk = findChunk(offset);
@@ -102,7 +121,7 @@ export function createHttpReader(
             offset - chunk.start,
             end - chunk.start,
           );
-          pieces.push({ start: offset, bytes });
+          pieces.push(bytes);
           offset += bytes.length;
         } else {
           const fetchEnd = Math.min(size, Math.max(end, readAheadEnd));
@@ -110,9 +129,7 @@ export function createHttpReader(
           await fetchRange(offset, fetchEnd);
         }
       }
-      const result = new Uint8Array(offset - start);
-      pieces.forEach(piece => result.set(piece.bytes, piece.start - start));
-      return result;
+      return concatenate(pieces);
     },
   };
 }

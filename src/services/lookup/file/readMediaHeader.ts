@@ -38,7 +38,11 @@ async function readLeadingHeader(
     const size = Math.min(maxSize, reader.size);
     await reader.readRange(0, size);
     const listing = await readTracks(reader, size, format, signal);
-    if (listing && (format === 'webm' || !listing.hasReachedEnd)) {
+    const isWholeFile = size === reader.size && !reader.isTruncated;
+    if (
+      listing &&
+      (format === 'webm' || isWholeFile || !listing.hasReachedEnd)
+    ) {
       return listing.header;
     }
     // A TS stream is listed only once its first packet is seen, so audio may yet follow.

@@ -3,6 +3,8 @@ import {
   CustomSource,
   FLAC,
   Input,
+  Logging,
+  LogLevel,
   MATROSKA,
   MP3,
   MP4,
@@ -19,11 +21,11 @@ import { AppError } from '../../../domain/errors';
 import type { FileFormat } from '../contentFormat';
 import { PROBE_BYTES } from '../limits';
 import type { Codecs, PictureSize } from '../mediaSource';
-import { yieldWhenDue } from '../timeSlice';
+import { runInTimeSlice } from '../timeSlice';
 import type { RangeReader } from './rangeReader';
 
 const ENCRYPTED_SAMPLE_ENTRY = /^(enc[av]|drm[is])$/i;
-/** Cover art and chapter images are stored as video tracks. */
+/** In MP4 these are chapter images. In QuickTime they are a camera's Motion JPEG video. */
 const IMAGE_SAMPLE_ENTRY = /^(jpeg|png )$/;
 const TS_PACKET_BYTES = 188;
 
@@ -58,7 +60,6 @@ function getInputFormats(signatureFormat: FileFormat | null): InputFormat[] {
 async function findVideoTrack(input: Input): Promise<InputVideoTrack | null> {
   const [track] = await input.getVideoTracks({
     filter: async candidate =>
-      (await input.getAudioTracks()).length === 0 ||
       (await input.getFormat()) === QTFF ||
       !IMAGE_SAMPLE_ENTRY.test(String(await candidate.getInternalCodecId())),
   });
@@ -147,20 +148,24 @@ export async function readTracks(
   signal: AbortSignal,
 ): Promise<TrackListing | null> {
   let hasReachedEnd = false;
-  await yieldWhenDue(signal);
+  // An unknown codec is an ordinary result here, and not worth a console warning.
+  Logging.level = LogLevel.Silent;
   const input = new Input({
     formats: getInputFormats(signatureFormat),
     source: new CustomSource({
       getSize: () => size,
-      async read(start, end) {
+      read(start, end) {
         hasReachedEnd ||= end > size - TS_PACKET_BYTES;
-        await yieldWhenDue(signal);
-        return reader.readRange(start, end, start + PROBE_BYTES);
+        return runInTimeSlice(signal, () =>
+          reader.readRange(start, end, start + PROBE_BYTES),
+        );
       },
     }),
   });
   try {
-    const header = await describeInput(input, signatureFormat !== 'mp4');
+    const header = await runInTimeSlice(signal, () =>
+      describeInput(input, signatureFormat !== 'mp4'),
+    );
     return header && { header, hasReachedEnd };
   } finally {
     input.dispose();

@@ -1,6 +1,6 @@
 import type { Container, MediaOption } from '../../../domain/clip';
 import { createNoVideoError } from '../alternatives';
-import type { FileFormat } from '../contentFormat';
+import { isFileFormat, type FileFormat } from '../contentFormat';
 import {
   createAudioOptions,
   createVideoOption,
@@ -36,27 +36,17 @@ async function readHeader(
   const reader =
     acceptsRanges && byteLength && !isProbeComplete(probe)
       ? createHttpReader(session, url, byteLength, bytes)
-      : createMemoryReader(bytes);
+      : createMemoryReader(bytes, !isProbeComplete(probe));
   return readMediaHeader(reader, session.signal);
 }
 
 /** Describes a file whose header is unreadable by its signature, content type or extension. */
 function inferHeader(probe: Probe): MediaHeader {
-  const { declaredFormat, byteLength } = probe;
+  const { declaredFormat, bytes, byteLength } = probe;
   // A signature names only a container family, which a declared file format narrows.
-  const isDeclaredAsFile =
-    declaredFormat &&
-    declaredFormat !== 'page' &&
-    declaredFormat !== 'playlist';
-  const format = isDeclaredAsFile ? declaredFormat : probe.format;
-  const isImage = getMimeType(probe).startsWith('image/');
-  if (
-    !format ||
-    format === 'page' ||
-    format === 'playlist' ||
-    isImage ||
-    byteLength === 0
-  ) {
+  const format = isFileFormat(declaredFormat) ? declaredFormat : probe.format;
+  const isTextOrImage = bytes && /^(text|image)\//.test(getMimeType(probe));
+  if (!isFileFormat(format) || isTextOrImage || byteLength === 0) {
     throw createNoVideoError('The response is not a media file.');
   }
   return {

@@ -8,11 +8,11 @@ import type {
 import { createNoVideoError } from '../alternatives';
 import { getOrCreate } from '../collections';
 import type { Session } from '../network/session';
-import { yieldWhenDue } from '../timeSlice';
+import { runInTimeSlice } from '../timeSlice';
 import { isUriLine, parseLines } from './playlistLines';
 import { createSegmentUrlResolver } from './segmentUrls';
 
-// About 3 ms of parsing on Hermes.
+// About 5 ms of parsing on Hermes.
 const BATCH_LINE_COUNT = 100;
 const MAX_BATCH_LINE_COUNT = 1000;
 const SEGMENT_TAG = /^#EXT(INF|-X-(BYTERANGE|DISCONTINUITY|MAP|GAP))/;
@@ -53,9 +53,18 @@ function findBatchEnd(lines: string[], start: number): number {
   return end;
 }
 
+/** hls-parser would derive a missing offset within its batch only, so this marks it as negative. */
+function markImplicitOffset(line: string): string {
+  return line.startsWith('#EXT-X-BYTERANGE:') && !line.includes('@')
+    ? `${line}@-2`
+    : line;
+}
+
 function parseBatch(lines: string[]): types.Segment[] {
   const playlist = parseLines(
-    lines.filter(line => isUriLine(line) || SEGMENT_TAG.test(line)),
+    lines
+      .filter(line => isUriLine(line) || SEGMENT_TAG.test(line))
+      .map(markImplicitOffset),
   );
   // hls-parser reports tags after the last URI as a segment without a URI.
   return playlist.isMasterPlaylist
@@ -63,7 +72,7 @@ function parseBatch(lines: string[]): types.Segment[] {
     : playlist.segments.filter(segment => segment.uri);
 }
 
-/** hls-parser gives the offset -1 to a range that continues one outside its batch. */
+/** A negative range.offset stands for implicitOffset. */
 function resolveByteRange(
   range: types.Byterange | undefined,
   implicitOffset: number | null,
@@ -71,11 +80,10 @@ function resolveByteRange(
   if (!range) {
     return null;
   }
-  const offset = range.offset === -1 ? implicitOffset : range.offset;
+  const offset = range.offset < 0 ? implicitOffset : range.offset;
   const { length } = range;
   if (
     offset === null ||
-    offset < 0 ||
     length <= 0 ||
     ![offset, length].every(Number.isSafeInteger)
   ) {
@@ -154,9 +162,11 @@ export async function parseMediaPlaylist(
   }
 
   for (let start = 0; start < lines.length;) {
-    await yieldWhenDue(session.signal);
     const end = findBatchEnd(lines, start);
-    parseBatch(lines.slice(start, end)).forEach(addSegment);
+    const batch = lines.slice(start, end);
+    await runInTimeSlice(session.signal, () =>
+      parseBatch(batch).forEach(addSegment),
+    );
     start = end;
   }
   if (segments.every(segment => segment.isGap)) {

@@ -1,7 +1,7 @@
 import type { types } from 'hls-parser';
 import { AppError } from '../../../domain/errors';
 import type { Codecs, PictureSize } from '../mediaSource';
-import { yieldWhenDue } from '../timeSlice';
+import { runInTimeSlice } from '../timeSlice';
 import { isUriLine, parseLines } from './playlistLines';
 
 const VARIANT_TAG = '#EXT-X-STREAM-INF:';
@@ -111,12 +111,13 @@ export async function parseVariants(
   for (const [index, line] of variantLines.entries()) {
     const uri = variantLines[index + 1];
     if (!isUriLine(line) && uri && isUriLine(uri)) {
-      await yieldWhenDue(signal);
       const tagLine = escapeApostrophes(line).replace(
         /(RESOLUTION="?\d+)X/,
         '$1x',
       );
-      const playlist = parseLines([...audioLines, tagLine, uri]);
+      const playlist = await runInTimeSlice(signal, () =>
+        parseLines([...audioLines, tagLine, uri]),
+      );
       if (playlist.isMasterPlaylist) {
         variants.push(...playlist.variants.map(convertVariant));
       }

@@ -1,6 +1,7 @@
+import { completeDocument } from '../documents';
 import type { MediaSource } from '../mediaSource';
 import type { Session } from '../network/session';
-import { completeDocument, type Probe } from '../probe';
+import type { Probe } from '../probe';
 import { readSeparateAudio } from './audioTracks';
 import { createHlsSource } from './createHlsSource';
 import { parseMediaPlaylist } from './parseMediaPlaylist';

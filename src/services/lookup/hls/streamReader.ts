@@ -5,6 +5,7 @@ import {
   STREAM_REFUSALS,
 } from '../alternatives';
 import { getOrCreate } from '../collections';
+import { fetchDocument } from '../documents';
 import { createMemoryReader } from '../file/rangeReader';
 import { readMediaHeader } from '../file/readMediaHeader';
 import type { MediaHeader } from '../file/readTracks';
@@ -16,7 +17,7 @@ import {
   requireSuccess,
 } from '../network/responses';
 import type { Session } from '../network/session';
-import { fetchDocument } from '../probe';
+
 import { parseMediaPlaylist, type MediaPlaylist } from './parseMediaPlaylist';
 import { isMultivariant } from './parseVariants';
 import type { PlaylistCache } from './playlistCache';
@@ -71,12 +72,13 @@ async function sampleResource(
     );
     const range = parseContentRange(response);
     const bytes = response.body?.subarray(start - (range?.start ?? 0));
-    return {
-      header: bytes
-        ? await readMediaHeader(createMemoryReader(bytes), session.signal)
-        : null,
-      byteLength: range ? range.totalLength : (bytes?.length ?? null),
-    };
+    const byteLength = range ? range.totalLength : (bytes?.length ?? null);
+    const reader =
+      bytes && createMemoryReader(bytes, bytes.length !== byteLength);
+    const header = reader
+      ? await readMediaHeader(reader, session.signal)
+      : null;
+    return { header, byteLength };
   } catch (error) {
     // An unreadable segment leaves the tracks unknown. The download reports its own failure.
     rethrowIfFatal(error, [...STREAM_REFUSALS, 'private_host']);

@@ -1,47 +1,79 @@
+import type { HttpResponse } from '../../../domain/interfaces/http';
 import { getOrCreate } from '../collections';
 
 const MAX_CONNECTIONS_PER_HOST = 16;
+/** What servers answer when a client opens more connections than they allow. */
+const REFUSAL_STATUSES = [403, 429, 503];
 
-export type HostLimiter = <Value>(
+export type HostLimiter = (
   host: string,
-  runTask: () => Promise<Value>,
-) => Promise<Value>;
+  sendRequest: () => Promise<HttpResponse>,
+) => Promise<HttpResponse>;
 
 interface HostQueue {
+  maxCount: number;
   activeCount: number;
-  waitingTasks: (() => void)[];
+  waitingRequests: (() => void)[];
 }
 
-/** Returns a function that runs at most MAX_CONNECTIONS_PER_HOST tasks per host at once. */
+function startWaitingRequests(queue: HostQueue): void {
+  while (
+    queue.activeCount < queue.maxCount &&
+    queue.waitingRequests.length > 0
+  ) {
+    queue.activeCount += 1;
+    queue.waitingRequests.shift()?.();
+  }
+}
+
+function acquireSlot(queue: HostQueue): Promise<void> {
+  return new Promise(resolve => {
+    queue.waitingRequests.push(resolve);
+    startWaitingRequests(queue);
+  });
+}
+
+/**
+ * Returns a function that bounds the concurrent requests per host. A request that is refused while
+ * others run is repeated with half as many connections, until the host is idle again.
+ */
 export function createHostLimiter(): HostLimiter {
   const queues = new Map<string, HostQueue>();
 
-  function releaseSlot(host: string, queue: HostQueue): void {
-    const startNextTask = queue.waitingTasks.shift();
-    if (startNextTask) {
-      startNextTask();
-      return;
-    }
-    queue.activeCount -= 1;
-    if (queue.activeCount === 0) {
-      queues.delete(host);
+  async function sendInTurn(
+    host: string,
+    sendRequest: () => Promise<HttpResponse>,
+  ): Promise<HttpResponse> {
+    const queue = getOrCreate<string, HostQueue>(queues, host, () => ({
+      maxCount: MAX_CONNECTIONS_PER_HOST,
+      activeCount: 0,
+      waitingRequests: [],
+    }));
+    await acquireSlot(queue);
+    try {
+      const initialCount = queue.activeCount;
+      const response = await sendRequest();
+      const concurrentCount = Math.max(initialCount, queue.activeCount);
+      if (
+        concurrentCount === 1 ||
+        !REFUSAL_STATUSES.includes(response.status)
+      ) {
+        return response;
+      }
+      queue.maxCount = Math.min(
+        queue.maxCount,
+        Math.floor(concurrentCount / 2),
+      );
+      // Not awaited, so that this request's slot is released while its repeat waits for one.
+      return sendInTurn(host, sendRequest);
+    } finally {
+      queue.activeCount -= 1;
+      startWaitingRequests(queue);
+      if (queue.activeCount === 0) {
+        queues.delete(host);
+      }
     }
   }
 
-  return async (host, runTask) => {
-    const queue = getOrCreate<string, HostQueue>(queues, host, () => ({
-      activeCount: 0,
-      waitingTasks: [],
-    }));
-    if (queue.activeCount < MAX_CONNECTIONS_PER_HOST) {
-      queue.activeCount += 1;
-    } else {
-      await new Promise<void>(resolve => queue.waitingTasks.push(resolve));
-    }
-    try {
-      return await runTask();
-    } finally {
-      releaseSlot(host, queue);
-    }
-  };
+  return sendInTurn;
 }

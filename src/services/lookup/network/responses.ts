@@ -30,6 +30,10 @@ export function getMimeType({ headers }: ResponseHead): string {
     .toLowerCase();
 }
 
+export function isCompressed({ headers }: ResponseHead): boolean {
+  return /gzip|br|deflate|zstd/i.test(headers['content-encoding'] ?? '');
+}
+
 /** Returns the If-Range value: a strong ETag, else Last-Modified. */
 export function getValidator({ headers }: ResponseHead): string | null {
   return headers.etag && !headers.etag.startsWith('W/')

@@ -1,32 +1,32 @@
 import { decodeHTMLStrict } from 'entities/decode';
-import { yieldWhenDue } from '../timeSlice';
+import { z } from 'zod';
+import { parseJson } from '../../../domain/json';
+import { runInTimeSlice } from '../timeSlice';
 import {
   createVideoObject,
   isVideoObjectType,
   type VideoObject,
 } from './videoObject';
 
-const NODES_PER_YIELD = 200;
+const NODES_PER_STEP = 200;
 const WRAPPER_START = /^(\s|\/\/|\/\*|\*\/|<!\[CDATA\[|<!--){1,64}/;
 const WRAPPER_END = /(\s|;|\/\/|\/\*|\*\/|\]\]>|-->)+$/;
 const WRAPPER_END_LENGTH = 64;
 
-/** Accepts the CDATA or comment wrappers and the raw line breaks that templates put in JSON-LD. */
-function parseScript(script: string): unknown {
+/** Removes the CDATA or comment wrappers and the raw line breaks that templates put in JSON-LD. */
+function repairScript(script: string): string {
   const text = script.trim().replace(WRAPPER_START, '');
   const json =
     text.slice(0, -WRAPPER_END_LENGTH) +
     text.slice(-WRAPPER_END_LENGTH).replace(WRAPPER_END, '');
-  try {
-    return JSON.parse(
-      ['\n', '\r', '\t'].reduce(
-        (result, whitespace) => result.split(whitespace).join(' '),
-        json,
-      ),
-    );
-  } catch {
-    return null;
-  }
+  return json.replace(/[\n\r\t]/g, ' ');
+}
+
+function parseScript(script: string): unknown {
+  return (
+    parseJson(script, z.unknown()) ??
+    parseJson(repairScript(script), z.unknown())
+  );
 }
 
 /** HTML parsers leave entities in scripts alone, but templates escape these values all the same. */
@@ -40,6 +40,22 @@ function decodeEntities(videoObject: VideoObject): VideoObject {
   };
 }
 
+/** Visits up to NODES_PER_STEP nodes depth first, and stops at the first VideoObject. */
+function findNextVideo(stack: unknown[]): VideoObject | null {
+  for (let count = 0; count < NODES_PER_STEP && stack.length > 0; count += 1) {
+    const node = stack.pop();
+    if (typeof node === 'object' && node !== null) {
+      Object.values(node)
+        .reverse()
+        .forEach(child => stack.push(child));
+      if ('@type' in node && isVideoObjectType(node['@type'])) {
+        return decodeEntities(createVideoObject(Object.entries(node)));
+      }
+    }
+  }
+  return null;
+}
+
 /** Returns up to maxCount VideoObjects at any depth of scripts, in document order. */
 export async function findJsonLdVideos(
   scripts: string[],
@@ -48,25 +64,13 @@ export async function findJsonLdVideos(
 ): Promise<VideoObject[]> {
   const videoObjects: VideoObject[] = [];
   for (const script of scripts.filter(text => text.includes('VideoObject'))) {
-    await yieldWhenDue(signal);
-    const stack = [parseScript(script)];
-    for (let count = 0; stack.length > 0; count += 1) {
-      if (videoObjects.length === maxCount) {
-        return videoObjects;
-      }
-      if (count % NODES_PER_YIELD === 0) {
-        await yieldWhenDue(signal);
-      }
-      const node = stack.pop();
-      if (typeof node === 'object' && node !== null) {
-        if ('@type' in node && isVideoObjectType(node['@type'])) {
-          videoObjects.push(
-            decodeEntities(createVideoObject(Object.entries(node))),
-          );
-        }
-        Object.values(node)
-          .reverse()
-          .forEach(child => stack.push(child));
+    const stack = [await runInTimeSlice(signal, () => parseScript(script))];
+    while (stack.length > 0 && videoObjects.length < maxCount) {
+      const videoObject = await runInTimeSlice(signal, () =>
+        findNextVideo(stack),
+      );
+      if (videoObject) {
+        videoObjects.push(videoObject);
       }
     }
   }

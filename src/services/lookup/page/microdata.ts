@@ -5,6 +5,7 @@ type Property = [name: string, value: string];
 export interface MicrodataCollector {
   /** The properties of each VideoObject item, in document order. */
   readonly videoItems: Property[][];
+  isInsideVideoItem(): boolean;
   openElement(attributes: Record<string, string>, depth: number): void;
   addText(text: string): void;
   closeElement(depth: number): void;
@@ -35,6 +36,7 @@ export function createMicrodataCollector(): MicrodataCollector {
 
   return {
     videoItems,
+    isInsideVideoItem: () => scopes.some(scope => scope.properties),
     openElement(attributes, depth) {
       if (attributes.itemscope !== undefined || attributes.itemtype) {
         const properties = isVideoObjectType(attributes.itemtype) ? [] : null;

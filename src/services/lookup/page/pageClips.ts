@@ -1,5 +1,5 @@
 import { keepFirstPerKey } from '../collections';
-import { getFormatByUrl } from '../contentFormat';
+import { getFormatByFileName } from '../contentFormat';
 import type { DeclaredMetadata } from '../file/resolveFile';
 import type { MetaTag, PageMetadata } from './scanPage';
 import { parsePictureSize, type VideoObject } from './videoObject';
@@ -42,6 +42,11 @@ function groupOpenGraphVideos(metaTags: MetaTag[]): OpenGraphVideo[] {
   return videos;
 }
 
+function hasMediaExtension(reference: string): boolean {
+  const format = getFormatByFileName(reference.replace(/[?#].*/, ''));
+  return format !== null && format !== 'page';
+}
+
 function listOpenGraphCandidates(
   metaTags: MetaTag[],
   durationSec: number | null,
@@ -51,8 +56,7 @@ function listOpenGraphCandidates(
       const isPlayer = PLAYER_MIME_TYPE.test(video.get('type') ?? '');
       const references = [video.get('secure_url'), video.get('url')].filter(
         (url): url is string =>
-          url !== undefined &&
-          (!isPlayer || (getFormatByUrl(url) ?? 'page') !== 'page'),
+          url !== undefined && (!isPlayer || hasMediaExtension(url)),
       );
       return {
         references: [...new Set(references)],

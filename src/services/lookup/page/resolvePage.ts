@@ -7,16 +7,11 @@ import {
   readFirstAvailable,
 } from '../alternatives';
 import { getOrCreate } from '../collections';
+import { completeDocument, type TextDocument } from '../documents';
 import { PROBE_BYTES } from '../limits';
 import type { MediaSource } from '../mediaSource';
 import type { Session } from '../network/session';
-import {
-  completeDocument,
-  isProbeComplete,
-  probeUrl,
-  type Probe,
-  type TextDocument,
-} from '../probe';
+import { isProbeComplete, probeUrl, type Probe } from '../probe';
 import type { MediaResolver } from '../resolveMedia';
 import { listPageClips, type Candidate, type PageClip } from './pageClips';
 import { scanPage } from './scanPage';

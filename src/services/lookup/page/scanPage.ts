@@ -3,6 +3,7 @@ import { Parser } from 'htmlparser2';
 import { createNoVideoError } from '../alternatives';
 import { forEachTextChunk } from '../textChunks';
 import { findJsonLdVideos } from './jsonLd';
+import { createMarkupWriter } from './markupWriter';
 import { createMicrodataCollector } from './microdata';
 import { createVideoObject, type VideoObject } from './videoObject';
 
@@ -11,6 +12,7 @@ const MAX_ITEM_COUNT = 8;
 const MAX_META_TAG_COUNT = 200;
 // htmlparser2 takes time proportional to the depth for each tag.
 const MAX_DEPTH = 5000;
+const RAW_TEXT_ELEMENTS = new Set(['script', 'style', 'title', 'textarea']);
 const RELEVANT_META_NAME = /^(og:(video|title$|image)|twitter:player:stream$)/;
 
 export interface MetaTag {
@@ -91,6 +93,7 @@ export async function scanPage(
   let openVideo: VideoElement | null = null;
   /** The text of the title or JSON-LD element that is open. */
   let capturedText: string | null = null;
+  let isInsideRawText = false;
   let depth = 0;
   let svgDepth = 0;
 
@@ -100,6 +103,7 @@ export async function scanPage(
       throw createNoVideoError(`The page nests over ${MAX_DEPTH} elements.`);
     }
     microdata.openElement(attributes, depth);
+    isInsideRawText = RAW_TEXT_ELEMENTS.has(name);
     if (name === 'meta') {
       addMetaTag(metaTags, attributes);
     } else if (name === 'script' && /ld\+json/i.test(attributes.type ?? '')) {
@@ -121,6 +125,7 @@ export async function scanPage(
   function closeElement(name: string): void {
     microdata.closeElement(depth);
     depth -= 1;
+    isInsideRawText = false;
     if (capturedText !== null) {
       if (name === 'script') {
         scripts.push(capturedText);
@@ -148,13 +153,17 @@ export async function scanPage(
       }
     },
   });
-  await forEachTextChunk(
-    bytes,
-    sniffEncoding(bytes, contentType),
-    signal,
-    text => parser.write(text),
+  const writer = createMarkupWriter(
+    parser,
+    () =>
+      isInsideRawText ||
+      svgDepth > 0 ||
+      openVideo !== null ||
+      microdata.isInsideVideoItem(),
   );
-  parser.end();
+  const encoding = sniffEncoding(bytes, contentType);
+  await forEachTextChunk(bytes, encoding, signal, writer.writeChunk);
+  writer.finishDocument();
   const videoObjects = [
     ...(await findJsonLdVideos(scripts, MAX_ITEM_COUNT, signal)),
     ...microdata.videoItems.slice(0, MAX_ITEM_COUNT).map(createVideoObject),
