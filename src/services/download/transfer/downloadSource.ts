@@ -116,8 +116,8 @@ export async function downloadSource(
       throwIfAborted(run.signal);
       plan ??= await planSource(context, run, bypassesCache);
       if (plan.manifest.fingerprint !== manifest?.fingerprint) {
+        await replaceManifest(context, run, plan.manifest);
         manifest = plan.manifest;
-        await replaceManifest(context, run, manifest);
       }
       const activePlan = usesRanges ? plan : disableRanges(plan);
       await downloadMissingParts(context, run, activePlan);
