@@ -58,12 +58,8 @@ function throwGalleryError(error: unknown): never {
     : convertNativeError(error, 'gallery_failed');
 }
 
-async function requestPermission(kind: MediaKind): Promise<void> {
-  if (Platform.OS === 'ios') {
-    if (kind === 'video') {
-      await NativeGallery.requestPermission();
-    }
-  } else if (!isAndroidApiAtLeast(SCOPED_STORAGE_API_LEVEL)) {
+async function requestStoragePermission(): Promise<void> {
+  if (!isAndroidApiAtLeast(SCOPED_STORAGE_API_LEVEL)) {
     // Android 8 and 9 grant only the permissions that are named. One prompt covers both.
     await PermissionsAndroid.requestMultiple([
       PermissionsAndroid.PERMISSIONS.READ_EXTERNAL_STORAGE,
@@ -113,8 +109,18 @@ async function getAssetStatus(assetId: string): Promise<AssetStatus> {
 }
 
 export function createMediaStoreWriter(): MediaStoreWriter {
+  let storagePermissionRequest: Promise<void> | null = null;
+
   return {
-    requestPermission,
+    async requestPermission(kind) {
+      if (Platform.OS === 'android') {
+        // After a refusal, Android would prompt again for each link of a batch.
+        storagePermissionRequest ??= requestStoragePermission();
+        await storagePermissionRequest;
+      } else if (kind === 'video') {
+        await NativeGallery.requestPermission();
+      }
+    },
     getAssetStatus,
     saveVideo: (path, album) =>
       saveFile(path, mimeType =>

@@ -111,11 +111,24 @@ if (Platform.OS === 'android') {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
     PermissionsAndroid.requestMultiple = jest.fn();
 
-    await writer.requestPermission('audio');
+    await createMediaStoreWriter().requestPermission('audio');
 
     expect(PermissionsAndroid.requestMultiple).toHaveBeenCalledTimes(
       expectedCount,
     );
+  });
+
+  test('does not prompt again after a refusal', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(28);
+    PermissionsAndroid.requestMultiple = jest.fn().mockResolvedValue({
+      [PermissionsAndroid.PERMISSIONS.WRITE_EXTERNAL_STORAGE]: 'denied',
+    });
+    const legacyWriter = createMediaStoreWriter();
+
+    await legacyWriter.requestPermission('video');
+    await legacyWriter.requestPermission('audio');
+
+    expect(PermissionsAndroid.requestMultiple).toHaveBeenCalledTimes(1);
   });
 
   test('saves WebM to the album', async () => {
