@@ -1,12 +1,11 @@
 import {
   useCallback,
-  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
   type ReactElement,
 } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 import { USER_AGENT } from '../domain/interfaces/http';
 import type { PlayerCommand, PlayerProps } from '../domain/interfaces/player';
@@ -46,16 +45,6 @@ function SingleSourcePlayer({
   }, []);
 
   useImperativeHandle(ref, () => ({ sendCommand }), [sendCommand]);
-
-  // Android's WebView continues to play in the background.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'background') {
-        sendCommand({ type: 'pause' });
-      }
-    });
-    return () => subscription.remove();
-  }, [sendCommand]);
 
   function flushPendingCommands(): void {
     const commands = pendingCommandsRef.current ?? [];
