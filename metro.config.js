@@ -1,3 +1,15 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+// The preview writes downloads to .data, which Metro must not crawl or watch.
+const DATA_DIRECTORY_PATTERN = /[/\\]\.data[/\\].*/;
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      DATA_DIRECTORY_PATTERN,
+    ].flat(),
+  },
+});
