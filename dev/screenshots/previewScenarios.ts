@@ -58,7 +58,15 @@ export const PREVIEW_SCENARIOS: Scenarios = {
   'preview-portrait': createPreviewScenario('portraitClip'),
   'preview-audio-only': createPreviewScenario('directMp3'),
   'preview-one-option': createPreviewScenario('silentClip'),
-  'preview-unknown-size': createPreviewScenario('unknownLength'),
+  'preview-unknown-size': {
+    async prepare(context) {
+      context.sampleServer.setFault(SAMPLE_LINKS.largeFile.url, {
+        ignoresRange: true,
+        omitsContentLength: true,
+      });
+      await openPreview(context, 'largeFile');
+    },
+  },
   'preview-long-title': createPreviewScenario('longTitlePage'),
   'preview-right-to-left': createPreviewScenario('rightToLeftPage'),
   'preview-languages': createPreviewScenario('hlsLanguages', page =>

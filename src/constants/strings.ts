@@ -307,7 +307,7 @@ export const QUEUE_TEXTS = {
   formatTimeLeft,
   cancelTitle: 'Cancel this download?',
   formatCancelBody: (title: string) =>
-    `What has been downloaded of “${title}” will be deleted.`,
+    `“${title}” leaves the queue, and its progress is lost.`,
   confirmCancel: 'Cancel download',
   keep: 'Keep it',
 };

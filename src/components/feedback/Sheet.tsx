@@ -21,6 +21,7 @@ interface SheetProps {
   title: string;
   /** False when the content has its own drag gesture. */
   isDraggable?: boolean;
+  dimOpacity?: number;
   /** Called once the sheet has left the screen. The parent then unmounts it. */
   onClose(): void;
   children(closeSheet: CloseSheet): ReactNode;
@@ -30,6 +31,7 @@ interface SheetProps {
 export function Sheet({
   title,
   isDraggable = true,
+  dimOpacity,
   onClose,
   children,
 }: SheetProps): ReactNode {
@@ -71,7 +73,8 @@ export function Sheet({
       grabber={isDraggable}
       cornerRadius={RADII.sheet}
       maxContentWidth={MAX_COLUMN_WIDTH}
-      backgroundColor={colors.background}
+      backgroundColor={colors.surface}
+      dimOpacity={dimOpacity}
       onDidDismiss={onClose}
     >
       <ScrollView

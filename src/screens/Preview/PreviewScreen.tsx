@@ -41,7 +41,11 @@ export function PreviewScreen({
     <Screen>
       <StackHeader title={PREVIEW_TEXTS.title} />
       <ScrollColumn ref={scrollRef} bottomEdge="actionBar">
-        <PlayerFrame clip={clip} player={player} />
+        <PlayerFrame
+          clip={clip}
+          player={player}
+          isTrimming={model.openSheet === 'trim'}
+        />
         <ClipHeader clip={clip} model={model} onTrim={openTrimSheet} />
         <OptionGrid kind="video" clip={clip} model={model} />
         <OptionGrid kind="audio" clip={clip} model={model} />

@@ -38,16 +38,19 @@ export function LicenceRow({
           size={18}
         />
       </Touchable>
-      {isExpanded && (
-        <Typography
-          variant="caption"
-          color="textSecondary"
-          selectable
-          style={styles.licenceText}
-        >
-          {text}
-        </Typography>
-      )}
+      {/* iOS draws nothing for one very tall Text. */}
+      {isExpanded &&
+        text.split('\n\n').map((paragraph, index) => (
+          <Typography
+            key={index}
+            variant="caption"
+            color="textSecondary"
+            selectable
+            style={styles.licenceText}
+          >
+            {paragraph}
+          </Typography>
+        ))}
     </Card>
   );
 }

@@ -27,6 +27,7 @@ export function ClipHeader({
           accessibilityRole="header"
           variant="heading"
           numberOfLines={3}
+          style={styles.title}
         >
           {model.title}
         </Typography>
@@ -68,5 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     marginTop: SPACING.md,
   },
+  // A right-to-left title stays above its host.
+  title: { textAlign: 'left' },
   texts: { flex: 1, marginRight: SPACING.xs },
 });

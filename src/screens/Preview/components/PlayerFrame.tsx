@@ -68,7 +68,11 @@ function Poster({ clip, player }: PlayerFrameProps): ReactNode {
   return null;
 }
 
-export function PlayerFrame({ clip, player }: PlayerFrameProps): ReactNode {
+export function PlayerFrame({
+  clip,
+  player,
+  isTrimming,
+}: PlayerFrameProps & { isTrimming: boolean }): ReactNode {
   const styles = useStyles();
   const { Player } = useAppContext();
   const frameSize = useFrameSize(clip.aspectRatio ?? DEFAULT_ASPECT_RATIO);
@@ -96,7 +100,7 @@ export function PlayerFrame({ clip, player }: PlayerFrameProps): ReactNode {
         onEvent={player.onEvent}
       />
       <Poster clip={clip} player={player} />
-      {!player.isPlayRequested && (
+      {!player.isPlayRequested && !isTrimming && (
         <Touchable
           accessibilityLabel={PREVIEW_TEXTS.play}
           onPress={player.startPlayback}

@@ -11,6 +11,9 @@ import { SPACING } from '../../../theme/metrics';
 import { TimeField } from './TimeField';
 import { TrimSlider } from './TrimSlider';
 
+// The player behind the sheet shows the frame at the handle.
+const DIM_OPACITY = 0.12;
+
 interface TrimSheetProps {
   durationSec: number;
   trimRange: TrimRange | null;
@@ -41,7 +44,12 @@ export function TrimSheet({
 
   const controlProps = { range, durationSec, onMoveEdge: moveEdge };
   return (
-    <Sheet title={PREVIEW_TEXTS.trim} isDraggable={false} onClose={onClose}>
+    <Sheet
+      title={PREVIEW_TEXTS.trim}
+      isDraggable={false}
+      dimOpacity={DIM_OPACITY}
+      onClose={onClose}
+    >
       {closeSheet => (
         <>
           <Typography color="textSecondary" isNumeric>

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Typography } from '../../../components/core/Typography';
 import { COMMON_TEXTS } from '../../../constants/strings';
 import type { DownloadJob } from '../../../domain/job';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+
 import { usePolledValue } from '../../../hooks/usePolledValue';
 import { useJobProgress } from '../../../state/jobsState';
 import { SPACING } from '../../../theme/metrics';
 import { describeJobStatus, type JobStatusContext } from '../describeJobStatus';
+import { usePhaseAnnouncement } from '../usePhaseAnnouncement';
 import { ProgressBar } from './ProgressBar';
 
 export interface JobProgressViewProps extends Pick<
@@ -31,12 +32,7 @@ export function JobProgressView({
     isNext,
     nowMs,
   });
-  // Only running jobs are announced: Pause all would otherwise speak once for every row.
-  useAnnouncement(
-    status.isActive || progress
-      ? COMMON_TEXTS.formatActionLabel(status.phase, job.title)
-      : null,
-  );
+  usePhaseAnnouncement(job, status.phase);
   return (
     <View style={styles.progress}>
       <ProgressBar fraction={status.fraction} isActive={status.isActive} />
