@@ -227,7 +227,7 @@ describe('announcements', () => {
 
     await performAccessibilityAction(/^First,/, 'Move down');
 
-    expect(listAnnouncements().at(-1)).toMatch(/2 of 3/);
+    expect(listAnnouncements().at(-1)).toBe('Position 2 of 3');
   });
 
   test('opening Queue does not announce each job', async () => {
