@@ -47,6 +47,7 @@ export function Button({
           styles.pill,
           isSmall ? styles.small : styles.large,
           fill && { backgroundColor: colors[fill] },
+          isChecked && { boxShadow: `inset 0 0 0 1px ${colors[content]}` },
         ]}
       >
         {icon && <Icon name={icon} color={content} size={isSmall ? 16 : 20} />}
@@ -54,6 +55,7 @@ export function Button({
           variant={isSmall ? 'label' : 'button'}
           color={content}
           isCentered
+          maxFontSizeMultiplier={isSmall ? undefined : 1.6}
           style={styles.label}
         >
           {label}

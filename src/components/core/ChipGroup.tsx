@@ -21,7 +21,7 @@ export function ChipGroup<Value extends string>({
           key={choice.value}
           label={choice.label}
           tone={choice.value === selectedValue ? 'tinted' : 'neutral'}
-          icon={choice.value === selectedValue ? 'check' : undefined}
+
           isChecked={choice.value === selectedValue}
           isSmall
           onPress={() => onSelect(choice.value)}

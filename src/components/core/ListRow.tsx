@@ -1,9 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+
+/** With less room than this for the label, the rest of the row wraps below it. */
+const MIN_LABEL_WIDTH = 88;
 
 interface ListRowProps extends Pick<
   ComponentProps<typeof Touchable>,
@@ -28,14 +31,20 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       <Icon name={icon} color={isDestructive ? 'error' : 'accentText'} />
-      <Typography color={isDestructive ? 'error' : 'text'} style={styles.label}>
+      <Typography
+        color={isDestructive ? 'error' : 'text'}
+        style={[styles.label, { minWidth: MIN_LABEL_WIDTH * fontScale }]}
+      >
         {label}
       </Typography>
-      {value && <Typography color="textSecondary">{value}</Typography>}
-      {children}
+      <View style={styles.accessory}>
+        {value && <Typography color="textSecondary">{value}</Typography>}
+        {children}
+      </View>
     </>
   );
   if (!onPress) {
@@ -56,6 +65,9 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 56,
@@ -63,4 +75,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   label: { flex: 1 },
+  accessory: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

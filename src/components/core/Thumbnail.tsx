@@ -7,6 +7,8 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
+const MIN_WIDTH_FOR_ICON_AND_BADGE = 96;
+
 interface ThumbnailProps {
   uri: string | null;
   kind: MediaKind;
@@ -24,12 +26,15 @@ export function Thumbnail({
 }: ThumbnailProps): ReactNode {
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string | null>(null);
+  const hasImage = uri !== null && uri !== failedUri;
+  const hasBadge =
+    !isFaded && (hasImage || width >= MIN_WIDTH_FOR_ICON_AND_BADGE);
   return (
     <View
       aria-hidden
       style={[styles.frame, { width }, isFaded && styles.faded]}
     >
-      {uri && uri !== failedUri ? (
+      {hasImage ? (
         <Image
           source={{ uri }}
           resizeMethod="resize"
@@ -44,7 +49,7 @@ export function Thumbnail({
           size={22}
         />
       )}
-      {durationSec !== null && !isFaded && (
+      {durationSec !== null && hasBadge && (
         <View style={styles.durationBadge}>
           <Typography
             variant="badge"

@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useRef, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { ChipGroup } from '../../components/core/ChipGroup';
 import { SectionHeading } from '../../components/core/SectionHeading';
 import { DownloadBar } from '../../components/layout/DownloadBar';
@@ -14,6 +14,8 @@ import {
   PREVIEW_TEXTS,
 } from '../../constants/strings';
 import { formatBytes } from '../../domain/format';
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
+import { SPACING } from '../../theme/metrics';
 import { ClipHeader } from './components/ClipHeader';
 import { OptionGrid } from './components/OptionGrid';
 import { PlayerFrame } from './components/PlayerFrame';
@@ -28,6 +30,7 @@ export function PreviewScreen({
   const { clip } = route.params;
   const model = usePreviewScreen(clip);
   const player = usePreviewPlayer();
+  const { isLandscape } = useLayoutMetrics();
   const scrollRef = useRef<ScrollView>(null);
   const estBytes = model.estimateBytes(model.selectedOption);
   const closeSheet = (): void => model.setOpenSheet(null);
@@ -41,28 +44,34 @@ export function PreviewScreen({
     <Screen>
       <StackHeader title={PREVIEW_TEXTS.title} />
       <ScrollColumn ref={scrollRef} bottomEdge="actionBar">
-        <PlayerFrame
-          clip={clip}
-          player={player}
-          isTrimming={model.openSheet === 'trim'}
-        />
-        <ClipHeader clip={clip} model={model} onTrim={openTrimSheet} />
-        <OptionGrid kind="video" clip={clip} model={model} />
-        <OptionGrid kind="audio" clip={clip} model={model} />
-        {model.audioLanguageId !== null && (
-          <>
-            <SectionHeading title={PREVIEW_TEXTS.language} />
-            <ChipGroup
-              label={PREVIEW_TEXTS.language}
-              choices={clip.audioLanguages.map(({ id, name }) => ({
-                value: id,
-                label: name,
-              }))}
-              selectedValue={model.audioLanguageId}
-              onSelect={model.selectAudioLanguage}
+        <View style={isLandscape && styles.panes}>
+          <View style={isLandscape && styles.clipPane}>
+            <PlayerFrame
+              clip={clip}
+              player={player}
+              isTrimming={model.openSheet === 'trim'}
             />
-          </>
-        )}
+            <ClipHeader clip={clip} model={model} onTrim={openTrimSheet} />
+          </View>
+          <View style={isLandscape && styles.optionsPane}>
+            <OptionGrid kind="video" clip={clip} model={model} />
+            <OptionGrid kind="audio" clip={clip} model={model} />
+            {model.audioLanguageId !== null && (
+              <>
+                <SectionHeading title={PREVIEW_TEXTS.language} />
+                <ChipGroup
+                  label={PREVIEW_TEXTS.language}
+                  choices={clip.audioLanguages.map(({ id, name }) => ({
+                    value: id,
+                    label: name,
+                  }))}
+                  selectedValue={model.audioLanguageId}
+                  onSelect={model.selectAudioLanguage}
+                />
+              </>
+            )}
+          </View>
+        </View>
       </ScrollColumn>
       <DownloadBar
         label={COMMON_TEXTS.joinDetails(
@@ -94,3 +103,9 @@ export function PreviewScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row', gap: SPACING.xl },
+  clipPane: { width: '50%' },
+  optionsPane: { flex: 1, marginTop: -SPACING.lg },
+});

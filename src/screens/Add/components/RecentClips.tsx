@@ -8,10 +8,11 @@ import { ADD_TEXTS, COMMON_TEXTS } from '../../../constants/strings';
 import type { DownloadJob } from '../../../domain/job';
 import { useAssetActions } from '../../../hooks/useAssetActions';
 import { useDeviceRefreshOnFocus } from '../../../hooks/useDeviceRefreshOnFocus';
+import { useLayoutMetrics } from '../../../hooks/useLayoutMetrics';
 import { useAssetStatus } from '../../../state/deviceState';
 import { useHistoryJobs } from '../../../state/jobsState';
 import { useJobThumbnailUri } from '../../../state/thumbnailState';
-import { SCREEN_MARGIN, SPACING } from '../../../theme/metrics';
+import { SPACING } from '../../../theme/metrics';
 import { HowItWorks } from './HowItWorks';
 
 const RECENT_CLIP_COUNT = 6;
@@ -51,6 +52,7 @@ function RecentClip({ job }: { job: DownloadJob }): ReactNode {
 /** The latest saved clips or, before the first save, an introduction. */
 export function RecentClips(): ReactNode {
   useDeviceRefreshOnFocus();
+  const { sidePadding } = useLayoutMetrics();
   const recentJobs = useHistoryJobs()
     .filter(job => job.state === 'completed')
     .slice(0, RECENT_CLIP_COUNT);
@@ -63,8 +65,11 @@ export function RecentClips(): ReactNode {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        style={styles.carousel}
-        contentContainerStyle={styles.clips}
+        style={{ marginHorizontal: -sidePadding }}
+        contentContainerStyle={[
+          styles.clips,
+          { paddingHorizontal: sidePadding },
+        ]}
       >
         {recentJobs.map(job => (
           <RecentClip key={job.id} job={job} />
@@ -75,8 +80,7 @@ export function RecentClips(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  carousel: { marginHorizontal: -SCREEN_MARGIN },
-  clips: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  clips: { gap: SPACING.md },
   clip: { width: CLIP_WIDTH },
   title: { marginTop: SPACING.sm, fontSize: 14, textAlign: 'left' },
 });

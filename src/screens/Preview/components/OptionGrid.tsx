@@ -37,14 +37,14 @@ function getFormatNote({ kind, container, bitrateKbps }: MediaOption): string {
 }
 
 export function OptionGrid({ kind, clip, model }: OptionGridProps): ReactNode {
-  const { isCompact, columnWidth } = useLayoutMetrics();
+  const { isCompact, isLandscape, columnWidth } = useLayoutMetrics();
   const options = clip.options.filter(option => option.kind === kind);
   if (options.length === 0) {
     return null;
   }
   const cardWidth =
-    isCompact || options.length === 1
-      ? columnWidth
+    isCompact || isLandscape || options.length === 1
+      ? '100%'
       : Math.floor((columnWidth - SPACING.sm) / 2);
   return (
     <>

@@ -25,17 +25,15 @@ interface PlayerFrameProps {
 }
 
 function useFrameSize(aspectRatio: number): { width: number; height: number } {
-  const { columnWidth } = useLayoutMetrics();
+  const { columnWidth, isLandscape } = useLayoutMetrics();
+  const maxWidth = isLandscape ? columnWidth / 2 : columnWidth;
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const height = Math.min(
-    columnWidth / Math.min(aspectRatio, DEFAULT_ASPECT_RATIO),
+    maxWidth / Math.min(aspectRatio, DEFAULT_ASPECT_RATIO),
     maxHeight,
   );
   return {
-    width: Math.min(
-      Math.max(height * aspectRatio, MIN_FRAME_WIDTH),
-      columnWidth,
-    ),
+    width: Math.min(Math.max(height * aspectRatio, MIN_FRAME_WIDTH), maxWidth),
     height,
   };
 }
