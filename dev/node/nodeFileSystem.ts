@@ -7,18 +7,15 @@ import type {
   DirectoryEntry,
   FileSystem,
 } from '../../src/domain/interfaces/fileSystem';
+import { hasSystemCode } from './systemErrors';
 
 const JOIN_BUFFER_BYTES = 2 * 1024 * 1024;
-
-function hasErrorCode(error: unknown, code: string): boolean {
-  return (error as NodeJS.ErrnoException).code === code;
-}
 
 async function mapDiskFullError(operation: Promise<unknown>): Promise<void> {
   try {
     await operation;
   } catch (error) {
-    if (hasErrorCode(error, 'ENOSPC') || hasErrorCode(error, 'EDQUOT')) {
+    if (hasSystemCode(error, 'ENOSPC') || hasSystemCode(error, 'EDQUOT')) {
       throw new AppError('not_enough_storage', String(error));
     }
     throw error;
@@ -31,7 +28,7 @@ async function mapMissingPathToNull<Value>(
   try {
     return await operation;
   } catch (error) {
-    if (hasErrorCode(error, 'ENOENT')) {
+    if (hasSystemCode(error, 'ENOENT')) {
       return null;
     }
     throw error;
