@@ -6,6 +6,7 @@ import { listFiles, readText, resolvePath, type CheckResult } from './project';
 
 const XCODE_PROJECT_DIRECTORY = 'ios/Amberclip.xcodeproj';
 const IDENTIFIER_PATTERN = /\b[0-9A-F]{24}\b/g;
+const CLASS_NAME_PATTERN = /(?<=\$\(PRODUCT_MODULE_NAME\)\.)\w+/g;
 const PATH_SETTING_NAMES = [
   'INFOPLIST_FILE',
   'CODE_SIGN_ENTITLEMENTS',
@@ -106,6 +107,19 @@ function listMembershipProblems(
   ].map(filePath => `${filePath} is in no target.`);
 }
 
+/** The system creates these classes by name at launch, so the compiler does not check them. */
+function listMissingClasses(): string[] {
+  return listFiles('ios', /^Info\.plist$/).flatMap(plistPath => {
+    const source = listFiles(path.dirname(plistPath), /\.swift$/)
+      .map(readText)
+      .join('\n');
+    const classNames = readText(plistPath).match(CLASS_NAME_PATTERN) ?? [];
+    return classNames
+      .filter(className => !source.includes(`class ${className}:`))
+      .map(className => `${plistPath} names the missing class ${className}.`);
+  });
+}
+
 function listSettingValues({ objects }: XcodeProject, name: string): string[] {
   return Object.values(objects).flatMap(
     object => object?.buildSettings?.[name] ?? [],
@@ -125,6 +139,7 @@ export function checkXcodeProject(): CheckResult {
     problems: [
       ...listIdentifierProblems(project),
       ...listMembershipProblems(project, pathsById),
+      ...listMissingClasses(),
       ...[...new Set([...pathsById.values(), ...settingPaths])]
         .filter(filePath => !existsSync(resolvePath(filePath)))
         .map(filePath => `${filePath} is referenced, but does not exist.`),

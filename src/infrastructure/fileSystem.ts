@@ -56,29 +56,20 @@ export async function removePath(path: string): Promise<void> {
 }
 
 export function createFileSystem(): FileSystem {
-  // The system purges caches, and on iOS the Files app shows Documents.
+  // The system purges caches, and on iOS the Files app shows Documents. AppDelegate.swift and
+  // Android's manifest exclude these directories from backup.
   const rootDirectory =
     Platform.OS === 'ios'
       ? `${ReactNativeFs.LibraryDirectoryPath}/Application Support/amberclip`
       : `${ReactNativeFs.DocumentDirectoryPath}/amberclip`;
 
-  async function createDirectory(path: string): Promise<void> {
-    // Android ignores the option: its manifest disables backup.
-    await awaitWrite(
-      ReactNativeFs.mkdir(rootDirectory, {
-        NSURLIsExcludedFromBackupKey: true,
-      }),
-    );
-    await awaitWrite(ReactNativeFs.mkdir(path));
-  }
-
   return {
     rootDirectory,
-    createDirectory,
     listDirectory,
     getFileSize,
     removePath,
     getFreeBytes,
+    createDirectory: path => awaitWrite(ReactNativeFs.mkdir(path)),
     moveFile: (sourcePath, destinationPath) =>
       awaitWrite(ReactNativeFs.moveFile(sourcePath, destinationPath)),
     readTextFile: path => ReactNativeFs.readFile(path, 'utf8'),

@@ -23,7 +23,6 @@ export function createFakeDisk() {
   return {
     files: new Map(),
     directories: new Set(['/']),
-    pathsExcludedFromBackup: new Set(),
     freeBytes: 1e10,
   };
 }
@@ -66,12 +65,9 @@ export function createNativeFileMethods(disk) {
       return files.get(path).toString('base64');
     },
 
-    async mkdir(path, options) {
+    async mkdir(path) {
       for (let parent = path; !exists(parent); parent = dirname(parent)) {
         directories.add(parent);
-      }
-      if (options.NSURLIsExcludedFromBackupKey) {
-        disk.pathsExcludedFromBackup.add(path);
       }
     },
 
