@@ -130,12 +130,21 @@ test('rejects with network_error when the connection is reset', async () => {
   await expect(head).rejects.toMatchObject({ errorCode: 'network_error' });
 });
 
-test('rejects with not_enough_storage when the disk fills', async () => {
+test('rejects with not_enough_storage when the disk is full at the start', async () => {
   fixture.disk.freeBytes = 0;
 
   await expect(fixture.startTransfer().head).rejects.toMatchObject({
     errorCode: 'not_enough_storage',
   });
+});
+
+test('rejects with not_enough_storage when the disk fills during the transfer', async () => {
+  const { head } = await fixture.startStalledTransfer(100_000);
+
+  fixture.disk.freeBytes = 0;
+  fixture.server.allowBytes(Infinity);
+
+  await expect(head).rejects.toMatchObject({ errorCode: 'not_enough_storage' });
 });
 
 test('does not disguise a wrong range as the requested one', async () => {

@@ -18,7 +18,10 @@ export function createFakeAndroidDownloads(server, disk) {
       onHead({ status, headers: responseHeaders }) {
         response = { statusCode: status, headers: responseHeaders };
         call.emitBegin(response);
-        if (status < 300) {
+        if (status < 300 && disk.freeBytes === 0) {
+          const message = `${toFile}: open failed: ENOSPC (No space left on device)`;
+          fail(call, createNativeError('RNFS', message));
+        } else if (status < 300) {
           disk.files.set(toFile, Buffer.alloc(0));
         }
       },
