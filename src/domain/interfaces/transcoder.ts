@@ -77,6 +77,6 @@ export interface FfmpegCommand {
 export interface FfmpegRunner {
   /** Runs ffmpeg and resolves for every exit code. Rejects with 'aborted' once it has stopped. */
   executeCommand(command: FfmpegCommand): Promise<FfmpegResult>;
-  /** Runs ffprobe. On the phone its log and its output are one stream, so pass `-v quiet`. */
+  /** Runs ffprobe. The output excludes its log. Pass `-v error`: FFmpegKit shares the log level with a parallel ffmpeg. */
   probeFile(commandArguments: string[]): Promise<FfmpegResult>;
 }

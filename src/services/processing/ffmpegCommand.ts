@@ -2,7 +2,11 @@ import { AppError, throwIfAborted } from '../../domain/errors';
 import type { FileSystem } from '../../domain/interfaces/fileSystem';
 import type { FfmpegRunner } from '../../domain/interfaces/transcoder';
 
-const COMMON_ARGUMENTS = ['-hide_banner', '-nostdin', '-y', '-v', 'error'];
+const COMMON_ARGUMENTS = [
+  ...['-hide_banner', '-nostdin', '-y', '-v', 'error'],
+  // These restore defaults: FFmpegKit keeps a global option for the next command on its thread.
+  ...['-nocopyts', '-dts_delta_threshold', '10'],
+];
 const DISK_FULL_PATTERN = /No space left on device|quota exceeded/i;
 
 export interface ProcessingContext {

@@ -5,7 +5,7 @@ import type { ProcessingContext } from './ffmpegCommand';
 
 const MEDIA_ENTRIES = [
   'format=format_name,start_time,duration',
-  'stream=index,codec_type,codec_name,width,sample_rate,channels,start_time,duration,extradata_hash',
+  'stream=index,codec_type,codec_name,width,sample_rate,channels,time_base,start_time,duration,extradata_hash',
   'stream_disposition=default,attached_pic',
 ].join(':');
 
@@ -22,6 +22,7 @@ const streamSchema = z.object({
   width: numberSchema,
   sample_rate: numberSchema,
   channels: numberSchema,
+  time_base: z.string(),
   start_time: numberSchema,
   duration: numberSchema,
   extradata_hash: z.string().optional(),
@@ -58,7 +59,7 @@ async function runFfprobe<Value>(
 ): Promise<Value> {
   throwIfAborted(signal);
   const { exitCode, output } = await ffmpegRunner.probeFile([
-    ...['-hide_banner', '-v', 'quiet', '-of', 'json=compact=1'],
+    ...['-hide_banner', '-v', 'error', '-of', 'json=compact=1'],
     ...commandArguments,
   ]);
   const value = exitCode === 0 ? parseJson(output, schema) : null;

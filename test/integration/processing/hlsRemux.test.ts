@@ -1,5 +1,5 @@
-import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { probeMedia } from '../../support/probeMedia';
 import {
   expectAudio,
@@ -125,6 +125,36 @@ describe.each(['mpegts', 'fmp4', 'packed'])(
       },
     );
 
+    test('stays in sync after a gap in the audio only', async () => {
+      const { mainTrack, audioTrack } = separateTracks[segmentType];
+
+      const outputPath = await transcodeInput(
+        createHlsInput(mainTrack, replaceWithGap(audioTrack, 1)),
+      );
+
+      await expectSynchronizedVideo(outputPath, 8, [5]);
+    });
+
+    test('keeps its timeline across a gap when saved alone', async () => {
+      const outputPath = await transcodeTrack(
+        replaceWithGap(separateTracks[segmentType].audioTrack, 1),
+        { container: 'mp3' },
+      );
+
+      await expectAudio(outputPath, 8, 5);
+    });
+
+    test('keeps its timeline across a discontinuity when saved alone', async () => {
+      const { audioTrack } = separateTracks[segmentType];
+
+      const outputPath = await transcodeTrack(
+        joinTracks(audioTrack, audioTrack),
+        { container: 'm4a' },
+      );
+
+      await expectAudio(outputPath, 16, 5);
+    });
+
     test('is saved alone as M4A', async () => {
       const outputPath = await transcodeTrack(
         separateTracks[segmentType].audioTrack,
@@ -135,6 +165,22 @@ describe.each(['mpegts', 'fmp4', 'packed'])(
     });
   },
 );
+
+test('keeps packed audio in sync when gaps follow short segments', async () => {
+  const { mainTrack, audioTrack } = await generateSeparateTracks({
+    segmentSec: 0.5,
+  });
+  const packedTrack = await convertToPackedAudio(audioTrack);
+
+  const outputPath = await transcodeInput(
+    createHlsInput(
+      mainTrack,
+      replaceWithGap(replaceWithGap(packedTrack, 1), 3),
+    ),
+  );
+
+  await expectSynchronizedVideo(outputPath, 8, [5]);
+});
 
 test('prefers the separate audio to audio embedded in the video', async () => {
   const { audioTrack } = await generateSeparateTracks({ sampleRate: 32000 });
@@ -247,34 +293,67 @@ test.each([
   },
 );
 
-test.each([
-  [
-    'its audio stream first',
-    { outputArguments: `-map 1 -map 0 ${H264_ARGUMENTS}` },
-  ],
-  ['another sample rate', { sampleRate: 22050 }],
-  ['another segment format', { segmentType: 'fmp4' }],
-])('joins a period that has %s', async (_, trackOptions) => {
-  const insertedTrack = await generateTrack(trackOptions);
+describe.each([
+  ['mpegts', 'fmp4'],
+  ['fmp4', 'mpegts'],
+])('an %s stream', (segmentType, otherSegmentType) => {
+  test.each([
+    [
+      'its audio stream first',
+      { outputArguments: `-map 1 -map 0 ${H264_ARGUMENTS}` },
+    ],
+    ['another sample rate', { sampleRate: 22050 }],
+    ['another segment format', { segmentType: otherSegmentType }],
+    [
+      'another time scale',
+      {
+        segmentType: 'fmp4',
+        outputArguments: `${H264_ARGUMENTS} -hls_segment_options video_track_timescale=90000`,
+      },
+    ],
+  ])('joins a period that has %s', async (_, trackOptions) => {
+    const insertedTrack = await generateTrack({ segmentType, ...trackOptions });
 
-  const outputPath = await transcodeTrack(
-    joinTracks(tracks.mpegts, insertedTrack),
-  );
+    const outputPath = await transcodeTrack(
+      joinTracks(tracks[segmentType], insertedTrack),
+    );
 
-  await expectSynchronizedVideo(outputPath, 16, [5, 13]);
-});
-
-test('keeps the audio that follows a period without any', async () => {
-  const silentTrack = await generateTrack({
-    outputArguments: `-an ${H264_ARGUMENTS}`,
-    markerSec: 99,
+    await expectSynchronizedVideo(outputPath, 16, [5, 13]);
   });
 
-  const outputPath = await transcodeTrack(
-    joinTracks(silentTrack, tracks.mpegts),
-  );
+  test('keeps the audio that follows a period without any', async () => {
+    const silentTrack = await generateTrack({
+      segmentType,
+      outputArguments: `-an ${H264_ARGUMENTS}`,
+      markerSec: 99,
+    });
 
-  await expectSynchronizedVideo(outputPath, 16, [13]);
+    const outputPath = await transcodeTrack(
+      joinTracks(silentTrack, tracks[segmentType]),
+    );
+
+    await expectSynchronizedVideo(outputPath, 16, [13]);
+  });
+
+  test('converts a short first period to the format of the longest one', async () => {
+    const shortTrack = await generateTrack({
+      segmentType: otherSegmentType,
+      sampleRate: 22050,
+      durationSec: 2,
+      markerSec: 1,
+    });
+
+    const outputPath = await transcodeTrack(
+      joinTracks(shortTrack, tracks[segmentType]),
+    );
+
+    expect(
+      readdirSync(dirname(outputPath)).filter(name =>
+        /\.(mp4|mpegts)$/.test(name),
+      ),
+    ).toEqual([expect.stringMatching(/^period-0/)]);
+    await expectSynchronizedVideo(outputPath, 10, [1, 7]);
+  });
 });
 
 test('tags HEVC as hvc1', async () => {
@@ -337,16 +416,6 @@ test('remuxes across the 33-bit wrap of MPEG-TS timestamps', async () => {
   });
 
   await expectSynchronizedVideo(await transcodeTrack(track), 8, [5]);
-});
-
-test('stays in sync after a gap in the separate audio only', async () => {
-  const { mainTrack, audioTrack } = separateTracks.mpegts;
-
-  const outputPath = await transcodeInput(
-    createHlsInput(mainTrack, replaceWithGap(audioTrack, 1)),
-  );
-
-  await expectSynchronizedVideo(outputPath, 8, [5]);
 });
 
 test('does not accumulate audio delay over many discontinuities', async () => {

@@ -104,6 +104,7 @@ export async function generateTrack({
 /** Generates a video track and an audio track that share their timestamps. */
 export async function generateSeparateTracks({
   segmentType = 'mpegts',
+  segmentSec = 2,
   ...sourceOptions
 } = {}) {
   const directory = createDirectory();
@@ -111,7 +112,7 @@ export async function generateSeparateTracks({
     'ffmpeg',
     [
       ...`${createSourceArguments(sourceOptions)} -map 0 -map 1 ${H264_ARGUMENTS} -c:a aac
-      -f hls -hls_time 2 -hls_playlist_type vod -hls_segment_type ${segmentType}
+      -f hls -hls_time ${segmentSec} -hls_playlist_type vod -hls_segment_type ${segmentType}
       -hls_fmp4_init_filename init-%v.ts -hls_segment_filename %v-%d.ts`.split(
         /\s+/,
       ),

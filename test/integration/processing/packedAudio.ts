@@ -1,6 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { probeMedia } from '../../support/probeMedia';
 import { createDirectory, executeFfmpeg } from './mediaFixtures';
 
 const TIMESTAMP_OWNER = 'com.apple.streaming.transportStreamTimestamp\0';
@@ -24,17 +23,16 @@ export async function convertToPackedAudio(track) {
     track.segments.map(async segment => {
       const directory = createDirectory();
       const path = join(directory, 'packed.ts');
-      await executeFfmpeg('-c copy -f adts packed.ts', directory, [
-        '-i',
-        segment.path,
-      ]);
-      const { format } = await probeMedia(segment.path);
+      // A short segment is too small for format detection.
+      const { stderr } = await executeFfmpeg(
+        '-c copy -f adts packed.ts',
+        directory,
+        ['-f', 'mpegts', '-i', segment.path],
+      );
+      const startSec = Number(/start: ([\d.]+)/.exec(stderr)[1]);
       writeFileSync(
         path,
-        Buffer.concat([
-          createTimestampTag(Number(format.start_time)),
-          readFileSync(path),
-        ]),
+        Buffer.concat([createTimestampTag(startSec), readFileSync(path)]),
       );
       return { ...segment, path };
     }),

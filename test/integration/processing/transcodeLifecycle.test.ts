@@ -1,5 +1,6 @@
 import { existsSync, symlinkSync } from 'node:fs';
 import { createTranscoder } from '../../../src/services/processing/createTranscoder';
+import { expectSynchronizedVideo } from './mediaAssertions';
 import {
   createFileInput,
   createHlsInput,
@@ -19,11 +20,13 @@ beforeAll(async () => {
 });
 
 /** Reads the input at four times real time, so that FFmpeg reports progress before it finishes. */
-function createThrottledTranscoder() {
+const THROTTLE_ARGUMENTS = ['-readrate', '4'];
+
+function createPrefixedTranscoder(prefixArguments) {
   const executeCommand = command =>
     ffmpegRunner.executeCommand({
       ...command,
-      commandArguments: ['-readrate', '4', ...command.commandArguments],
+      commandArguments: [...prefixArguments, ...command.commandArguments],
     });
   return createTranscoder({ ...ffmpegRunner, executeCommand }, fileSystem);
 }
@@ -34,7 +37,7 @@ test('reports increasing progress that ends at 1', async () => {
     onProgress: fraction => fractions.push(fraction),
   });
 
-  await createThrottledTranscoder().transcode(request);
+  await createPrefixedTranscoder(THROTTLE_ARGUMENTS).transcode(request);
 
   expect(fractions.length).toBeGreaterThan(1);
   expect(fractions).toEqual([...new Set(fractions)].sort());
@@ -50,7 +53,7 @@ test('removes the output when the signal aborts a running conversion', async () 
   });
 
   await expect(
-    createThrottledTranscoder().transcode(request),
+    createPrefixedTranscoder(THROTTLE_ARGUMENTS).transcode(request),
   ).rejects.toMatchObject({ errorCode: 'aborted' });
   expect(existsSync(request.outputPath)).toBe(false);
 });
@@ -103,4 +106,12 @@ test('runs FFmpeg once for a valid stream', async () => {
   ).transcode(request);
 
   expect(executeCommand).toHaveBeenCalledTimes(1);
+});
+
+test("ignores a -copyts that FFmpegKit keeps from its thread's previous command", async () => {
+  const request = createRequest(createHlsInput(await generateTrack()));
+
+  await createPrefixedTranscoder(['-copyts']).transcode(request);
+
+  await expectSynchronizedVideo(request.outputPath, 8, [5]);
 });

@@ -1,10 +1,9 @@
-import type { FileSystem } from '../../../domain/interfaces/fileSystem';
 import {
   createInputArguments,
   formatSeconds,
   type ProcessingContext,
 } from '../ffmpegCommand';
-import type { Period, TimedSegment } from './periods';
+import type { TimedSegment } from './periods';
 
 export const SEGMENT_FORMATS = 'mpegts,mov,aac,mp3,ac3,eac3';
 
@@ -14,9 +13,6 @@ const PROBE_OPTIONS = { analyzeduration: '30000000', probesize: '100000000' };
 const PROBE_ARGUMENTS = Object.entries(PROBE_OPTIONS).flatMap(
   ([name, value]) => [`-${name}`, value],
 );
-
-/** Silent AAC fills FFmpeg's 2 KB probe buffer in about 4 s. */
-const AUDIO_READ_AHEAD_SEC = 6;
 
 export interface ConcatEntry {
   url: string;
@@ -58,73 +54,42 @@ function createMultivariantPlaylist(
   ].join('\n');
 }
 
-/**
- * While it probes packed audio, FFmpeg can read into the second segment and then applies that
- * segment's ID3 timestamp to the first. Within one file, only the first timestamp counts.
- */
-async function joinLeadingSegments(
-  fileSystem: FileSystem,
+export async function writeMediaPlaylist(
+  { fileSystem }: ProcessingContext,
   segments: TimedSegment[],
-  joinedPath: string,
-): Promise<TimedSegment[]> {
-  const leadingSegments: TimedSegment[] = [];
-  let durationSec = 0;
-  for (const segment of segments) {
-    const followsGap =
-      segment.startSec !== (leadingSegments.at(-1)?.endSec ?? segment.startSec);
-    if (followsGap || segment.initPath || durationSec >= AUDIO_READ_AHEAD_SEC) {
-      break;
-    }
-    leadingSegments.push(segment);
-    durationSec += segment.durationSec;
-  }
-  const [firstSegment, secondSegment] = leadingSegments;
-  if (!firstSegment || !secondSegment) {
-    return segments;
-  }
-  await fileSystem.joinFiles(
-    leadingSegments.map(({ path }) => path),
-    joinedPath,
-  );
-  return [
-    { ...firstSegment, path: joinedPath, durationSec },
-    ...segments.slice(leadingSegments.length),
-  ];
+  path: string,
+): Promise<string> {
+  await fileSystem.writeFile(path, createMediaPlaylist(segments), 'utf8');
+  return path;
 }
 
-/** Resolves with the path of the playlist that reads every track of period. */
+/** Resolves with the path of the playlist that reads both tracks. */
 export async function writePeriodPlaylist(
-  { fileSystem }: ProcessingContext,
-  { mainSegments, audioSegments }: Period,
+  context: ProcessingContext,
+  mainSegments: TimedSegment[],
+  audioSegments: TimedSegment[],
   pathPrefix: string,
 ): Promise<string> {
-  async function writePlaylist(name: string, content: string): Promise<string> {
-    const path = `${pathPrefix}-${name}.m3u8`;
-    await fileSystem.writeFile(path, content, 'utf8');
-    return path;
-  }
-
-  const mainPath = await writePlaylist(
-    'main',
-    createMediaPlaylist(mainSegments),
+  const mainPath = await writeMediaPlaylist(
+    context,
+    mainSegments,
+    `${pathPrefix}-main.m3u8`,
   );
   if (audioSegments.length === 0) {
     return mainPath;
   }
-  const audioPath = await writePlaylist(
-    'audio',
-    createMediaPlaylist(
-      await joinLeadingSegments(
-        fileSystem,
-        audioSegments,
-        `${pathPrefix}-audio.ts`,
-      ),
-    ),
+  const audioPath = await writeMediaPlaylist(
+    context,
+    audioSegments,
+    `${pathPrefix}-audio.m3u8`,
   );
-  return writePlaylist(
-    'multivariant',
+  const path = `${pathPrefix}-multivariant.m3u8`;
+  await context.fileSystem.writeFile(
+    path,
     createMultivariantPlaylist(mainPath, audioPath),
+    'utf8',
   );
+  return path;
 }
 
 export function createPeriodInputArguments(periodPath: string): string[] {

@@ -1,16 +1,14 @@
 import { AppError } from '../../../domain/errors';
 import type { TranscodeRequest } from '../../../domain/interfaces/transcoder';
-import { AUDIO_BITRATE_KBPS } from '../../../domain/options';
-import {
-  formatSeconds,
-  runFfmpeg,
-  type ProcessingContext,
-} from '../ffmpegCommand';
-import type { MediaStream, StreamSelection } from '../mediaProbe';
+import type { ProcessingContext } from '../ffmpegCommand';
+import type { StreamSelection } from '../mediaProbe';
 import { requireStreams } from '../mediaVerification';
-import { createMapArguments } from '../outputArguments';
 import { getStreamExpectation } from '../outputWriter';
-import { createPeriodInputArguments } from './localPlaylists';
+import {
+  convertPeriod,
+  createTargetLayout,
+  serializeLayout,
+} from './periodLayout';
 import type { Period } from './periods';
 import { probePeriods, type PeriodSource } from './probePeriods';
 
@@ -23,73 +21,22 @@ export interface PeriodSources {
   mainTrackDelaySec: number;
 }
 
-function getAudioFormat(audio: MediaStream | null): string {
-  return [audio?.codec_name, audio?.sample_rate, audio?.channels].join();
-}
-
 /** The concat demuxer moves H.264 parameter sets in-band, and those of no other codec. */
 function getParameterSetHash({ video }: StreamSelection): string | undefined {
   return video?.codec_name === 'h264' ? undefined : video?.extradata_hash;
 }
 
-function getLayout({ period, streams }: PeriodSource): string {
-  return [
-    period.mainSegments[0]?.initPath === null,
-    streams.video?.index,
-    streams.audio?.index,
-    getAudioFormat(streams.audio),
-  ].join();
-}
-
-function createAudioConversionArguments(
-  { period, streams }: PeriodSource,
-  targetAudio: MediaStream | null,
-): string[] {
-  if (
-    !targetAudio ||
-    getAudioFormat(streams.audio) === getAudioFormat(targetAudio)
-  ) {
-    return ['-c:a', 'copy'];
-  }
-  const silenceFilter = `anullsrc=duration=${formatSeconds(period.endSec - period.startSec)}`;
-  return [
-    ...(streams.audio
-      ? []
-      : ['-filter_complex', `${silenceFilter}[silence]`, '-map', '[silence]']),
-    ...[
-      '-c:a',
-      String(targetAudio.codec_name),
-      '-b:a',
-      `${AUDIO_BITRATE_KBPS}k`,
-    ],
-    ...[
-      '-ar',
-      String(targetAudio.sample_rate),
-      '-ac',
-      String(targetAudio.channels),
-    ],
-  ];
-}
-
-/** Remuxes source to MPEG-TS with the video first, and the audio in the format of targetAudio. */
-async function normalizeSource(
-  context: ProcessingContext,
-  source: PeriodSource,
-  targetAudio: MediaStream | null,
-): Promise<string> {
-  const outputPath = `${source.path}.ts`;
-  await runFfmpeg(context, [
-    ...createPeriodInputArguments(source.path),
-    ...[...createMapArguments(source.streams), '-c:v', 'copy'],
-    ...createAudioConversionArguments(source, targetAudio),
-    ...['-f', 'mpegts', outputPath],
-  ]);
-  return outputPath;
+function sortByDescendingDuration(sources: PeriodSource[]): PeriodSource[] {
+  const getDuration = ({ period }: PeriodSource): number =>
+    period.endSec - period.startSec;
+  return [...sources].sort(
+    (first, second) => getDuration(second) - getDuration(first),
+  );
 }
 
 /**
- * The concat demuxer matches streams by index and assumes one format. An inserted period, such as
- * an advertisement, can order its streams differently, change the sample rate or have no audio.
+ * An inserted period, such as an advertisement, can order its streams differently, change the
+ * sample rate or have no audio. The longest period sets the layout, so that it needs no copy.
  */
 export async function preparePeriodSources(
   context: ProcessingContext,
@@ -97,7 +44,8 @@ export async function preparePeriodSources(
   periods: Period[],
 ): Promise<PeriodSources> {
   const sources = await probePeriods(context, request, periods);
-  const selections = sources.map(source => source.streams);
+  const sortedSources = sortByDescendingDuration(sources);
+  const selections = sortedSources.map(source => source.streams);
   const streams = requireStreams(
     {
       video: selections[0]?.video ?? null,
@@ -105,12 +53,7 @@ export async function preparePeriodSources(
     },
     getStreamExpectation(request),
   );
-  const { video, audio } = streams;
-  if (
-    selections.some(
-      selection => selection.video?.codec_name !== video?.codec_name,
-    )
-  ) {
+  if (new Set(selections.map(({ video }) => video?.codec_name)).size > 1) {
     throw new AppError(
       'invalid_media',
       'The periods differ in their video codec.',
@@ -119,7 +62,10 @@ export async function preparePeriodSources(
   const hasVaryingParameterSets =
     new Set(selections.map(getParameterSetHash)).size > 1;
   const mainTrackDelaySec = sources[0]?.mainTrackDelaySec ?? 0;
-  if (!hasVaryingParameterSets && new Set(sources.map(getLayout)).size === 1) {
+  if (
+    !hasVaryingParameterSets &&
+    new Set(sources.map(serializeLayout)).size === 1
+  ) {
     return {
       paths: sources.map(source => source.path),
       streams,
@@ -127,25 +73,22 @@ export async function preparePeriodSources(
       mainTrackDelaySec,
     };
   }
-  const normalizedStreams = {
-    video: video && { ...video, index: 0 },
-    audio: audio && { ...audio, index: video ? 1 : 0 },
-  };
+  // MPEG-TS carries the parameter sets in-band.
+  const layout = createTargetLayout({
+    isMp4: Boolean(sortedSources[0]?.isMp4) && !hasVaryingParameterSets,
+    streams,
+  });
   const paths: string[] = [];
   for (const source of sources) {
-    const isNormalized =
-      source.period.mainSegments[0]?.initPath === null &&
-      getLayout(source) ===
-        getLayout({ ...source, streams: normalizedStreams });
     paths.push(
-      isNormalized
+      serializeLayout(source) === serializeLayout(layout)
         ? source.path
-        : await normalizeSource(context, source, audio),
+        : await convertPeriod(context, source, layout),
     );
   }
   return {
     paths,
-    streams: normalizedStreams,
+    streams: layout.streams,
     hasVaryingParameterSets,
     mainTrackDelaySec,
   };

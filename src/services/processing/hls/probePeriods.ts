@@ -12,6 +12,7 @@ import {
   createPeriodInputArguments,
   writePeriodPlaylist,
 } from './localPlaylists';
+import { preparePackedAudio } from './packedAudio';
 import type { Period } from './periods';
 
 const PROBE_CONCURRENCY = 4;
@@ -20,6 +21,7 @@ export interface PeriodSource {
   period: Period;
   /** The period's local playlist. */
   path: string;
+  isMp4: boolean;
   streams: StreamSelection;
   mainTrackDelaySec: number;
 }
@@ -30,14 +32,26 @@ async function probePeriod(
   period: Period,
   periodIndex: number,
 ): Promise<PeriodSource> {
+  const isVideo = getStreamExpectation(request).kind === 'video';
+  const pathPrefix = `${request.workDirectory}/period-${periodIndex}`;
   const path = await writePeriodPlaylist(
     context,
-    period,
-    `${request.workDirectory}/period-${periodIndex}`,
+    isVideo
+      ? period.mainSegments
+      : await preparePackedAudio(
+          context,
+          period.mainSegments,
+          `${pathPrefix}-main`,
+        ),
+    await preparePackedAudio(
+      context,
+      period.audioSegments,
+      `${pathPrefix}-audio`,
+    ),
+    pathPrefix,
   );
   const probe = await probeInput(context, createPeriodInputArguments(path));
   const { video, audio } = selectStreams(probe);
-  const isVideo = getStreamExpectation(request).kind === 'video';
   // The separate track's stream follows any audio that the main track embeds.
   const separateAudio =
     period.audioSegments.length > 0
@@ -54,6 +68,7 @@ async function probePeriod(
   return {
     period,
     path,
+    isMp4: period.mainSegments[0]?.initPath !== null,
     streams,
     mainTrackDelaySec: mainStartSec - firstPacketSec,
   };
