@@ -18,7 +18,7 @@ export type ServiceActivity = Extract<
   { mode: 'running' | 'waiting' }
 >;
 
-export const PROGRESS_NOTIFICATION_ID = 'queue:progress';
+const PROGRESS_NOTIFICATION_ID = 'queue:progress';
 export const PAUSED_NOTIFICATION_ID = 'queue:paused';
 
 const PROGRESS_CHANNEL: AndroidChannel = {

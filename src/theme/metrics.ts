@@ -16,7 +16,7 @@ export const RADII = {
   pill: 999,
 };
 
-export const DURATIONS_MS = { fast: 150, normal: 250, slow: 350 };
+export const DURATIONS_MS = { fast: 150, normal: 250 };
 
 export const SCREEN_MARGIN = SPACING.xl;
 export const MIN_TOUCH_SIZE = 44;
