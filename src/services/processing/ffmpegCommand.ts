@@ -6,6 +6,8 @@ const COMMON_ARGUMENTS = [
   ...['-hide_banner', '-nostdin', '-y', '-v', 'error'],
   // These restore defaults: FFmpegKit keeps a global option for the next command on its thread.
   ...['-nocopyts', '-dts_delta_threshold', '10'],
+  // Applies to input 0. FFmpegKit's default queue of one packet costs a thread switch per packet.
+  ...['-thread_queue_size', '128'],
 ];
 const DISK_FULL_PATTERN = /No space left on device|quota exceeded/i;
 

@@ -16,11 +16,17 @@ import {
 
 let videoInput;
 let mp3Input;
+let shortInput;
 
 beforeAll(async () => {
   videoInput = createFileInput(await generateFile('video.mp4', H264_ARGUMENTS));
   mp3Input = createFileInput(
     await generateFile('audio.mp3', '-vn -b:a 64k -metadata title=Old'),
+  );
+  shortInput = createFileInput(
+    await generateFile('short.mp4', `${H264_ARGUMENTS} -metadata title=Old`, {
+      durationSec: 1,
+    }),
   );
 });
 
@@ -41,7 +47,11 @@ function writeCover(content) {
 }
 
 async function generateCover(name) {
-  return writeCover(readFileSync(await generateFile(name, '-an -frames:v 1')));
+  return writeCover(
+    readFileSync(
+      await generateFile(name, '-an -frames:v 1', { durationSec: 1 }),
+    ),
+  );
 }
 
 test('copies AAC into an M4A', async () => {
@@ -79,7 +89,7 @@ test.each([
   ['5.1', '-ac 6'],
 ])('encodes %s audio as stereo MP3 at 192 kbps', async (_, outputArguments) => {
   const input = createFileInput(
-    await generateFile('audio.wav', outputArguments),
+    await generateFile('audio.wav', outputArguments, { durationSec: 1 }),
   );
 
   const { streams } = await probeMedia(
@@ -100,7 +110,7 @@ describe.each([
   test.each(['-i', 'a=b; c\nd', `"It's" 100% \\ $HOME`, '海 🌊 Été'])(
     'stores the title %j',
     async title => {
-      const outputPath = await transcodeInput(mp3Input, { container, title });
+      const outputPath = await transcodeInput(shortInput, { container, title });
 
       expect((await probeMedia(outputPath)).format.tags.title).toBe(title);
     },
@@ -109,7 +119,7 @@ describe.each([
   test.each(['cover.jpg', 'cover.png', 'cover.webp'])(
     'embeds %s',
     async name => {
-      const outputPath = await transcodeInput(videoInput, {
+      const outputPath = await transcodeInput(shortInput, {
         container,
         coverPath: await generateCover(name),
       });
@@ -132,7 +142,7 @@ describe.each([
         ),
     ],
   ])('omits a cover that is %s', async (_, createCover) => {
-    const outputPath = await transcodeInput(videoInput, {
+    const outputPath = await transcodeInput(shortInput, {
       container,
       coverPath: await createCover(),
     });

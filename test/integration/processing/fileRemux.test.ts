@@ -105,14 +105,15 @@ test('starts a trimmed WebM at the preceding keyframe', async () => {
     trimRange: TRIM_RANGE,
   });
 
-  const { flashTimes, beepTimes } = await detectMarkers(outputPath);
+  const { durationSec, flashTimes, beepTimes } =
+    await detectMarkers(outputPath);
   expect(await listCodecs(outputPath)).toEqual(['vp9', 'opus']);
-  expectNear((await probeMedia(outputPath)).format.duration, 5, 0.25);
+  expectNear(durationSec, 5, 0.25);
   expectNear(beepTimes[0], flashTimes[0], SYNC_TOLERANCE_SEC);
 });
 
 describe('extractThumbnail', () => {
-  test.each([8, 0.5])(
+  test.each([2, 0.5])(
     'writes a JPEG frame of a %f s video',
     async durationSec => {
       const videoPath = await generateFile('video.mp4', H264_ARGUMENTS, {

@@ -13,9 +13,10 @@ export async function detectMarkers(path) {
   const { stderr } = await executeFfmpeg(
     '-vf scale=64:64,blackdetect=d=0.1 -af aresample=async=1,silencedetect=n=-30dB:d=0.1 -f null -',
     rootDirectory,
-    ['-copyts', '-reinit_filter', '0', '-i', path],
+    ['-copyts', '-reinit_filter', '0', '-threads', '1', '-i', path],
   );
-  const durationSec = Number((await probeMedia(path)).format.duration);
+  const [, minutes, seconds] = /Duration: 00:(\d+):([\d.]+)/.exec(stderr);
+  const durationSec = 60 * Number(minutes) + Number(seconds);
   // Both detectors also report the end of the stream.
   const parseTimes = pattern =>
     [...stderr.matchAll(pattern)]

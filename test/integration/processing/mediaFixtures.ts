@@ -8,7 +8,7 @@ import { createNodeFileSystem } from '../../../dev/node/nodeFileSystem';
 import { createTranscoder } from '../../../src/services/processing/createTranscoder';
 
 export const H264_ARGUMENTS =
-  '-c:v libx264 -preset veryfast -g 50 -sc_threshold 0';
+  '-c:v libx264 -preset veryfast -threads 1 -g 50 -sc_threshold 0';
 export const HEVC_ARGUMENTS =
   '-c:v libx265 -preset ultrafast -x265-params keyint=50:scenecut=0:open-gop=0:pools=1:log-level=error';
 export const VP9_ARGUMENTS = '-c:v libvpx-vp9 -deadline realtime -g 50';
@@ -26,7 +26,14 @@ export function createDirectory() {
   return mkdtempSync(join(rootDirectory, 'directory-'));
 }
 
-/** Runs ffmpeg in directory. commandLine is split at white space. */
+/** Splits commandLine at white space outside double quotes. */
+function parseArguments(commandLine) {
+  return [...commandLine.matchAll(/"(.*?)"|\S+/g)].map(
+    ([text, quotedText]) => quotedText ?? text,
+  );
+}
+
+/** Runs ffmpeg in directory. */
 export function executeFfmpeg(
   commandLine,
   directory = rootDirectory,
@@ -34,7 +41,11 @@ export function executeFfmpeg(
 ) {
   return promisify(execFile)(
     'ffmpeg',
-    ['-hide_banner', ...extraArguments, ...commandLine.trim().split(/\s+/)],
+    [
+      ...['-hide_banner', '-filter_threads', '1'],
+      ...extraArguments,
+      ...parseArguments(commandLine),
+    ],
     { cwd: directory },
   );
 }
@@ -48,7 +59,7 @@ function createSourceArguments({
 }) {
   const marker = `between(t,${markerSec},${markerSec + 0.2})`;
   return `-f lavfi -i color=black:s=${size}:r=25:d=${durationSec},drawbox=c=white:t=fill:enable='${marker}'
-    -f lavfi -i aevalsrc='${marker}*sin(6000*t)/2':s=${sampleRate}:d=${durationSec}`;
+    -f lavfi -i sine=f=1000:r=${sampleRate}:d=${durationSec}:samples_per_frame=${Math.round(sampleRate / 100)},volume='4*${marker}':eval=frame`;
 }
 
 const generatedDirectories = new Map();
@@ -107,18 +118,10 @@ export async function generateSeparateTracks({
   segmentSec = 2,
   ...sourceOptions
 } = {}) {
-  const directory = createDirectory();
-  await promisify(execFile)(
-    'ffmpeg',
-    [
-      ...`${createSourceArguments(sourceOptions)} -map 0 -map 1 ${H264_ARGUMENTS} -c:a aac
-      -f hls -hls_time ${segmentSec} -hls_playlist_type vod -hls_segment_type ${segmentType}
-      -hls_fmp4_init_filename init-%v.ts -hls_segment_filename %v-%d.ts`.split(
-        /\s+/,
-      ),
-      ...['-var_stream_map', 'v:0 a:0', '%v.m3u8'],
-    ],
-    { cwd: directory },
+  const directory = await generateMedia(
+    `${createSourceArguments(sourceOptions)} -map 0 -map 1 ${H264_ARGUMENTS} -c:a aac
+    -f hls -hls_time ${segmentSec} -hls_playlist_type vod -hls_segment_type ${segmentType}
+    -hls_fmp4_init_filename init-%v.ts -hls_segment_filename %v-%d.ts -var_stream_map "v:0 a:0" %v.m3u8`,
   );
   return {
     mainTrack: readTrack(directory, '0.m3u8'),
