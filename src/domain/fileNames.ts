@@ -1,7 +1,8 @@
 import type { DownloadJob } from './job';
 
 const MAX_TITLE_LENGTH = 80;
-const MAX_FILE_NAME_BYTES = 255;
+/** 255, less the ".pending-<10 digits>-" prefix that Android adds while it writes the file. */
+const MAX_FILE_NAME_BYTES = 235;
 
 /** Control characters, and those that FAT-compatible shared storage reserves. */
 // eslint-disable-next-line no-control-regex

@@ -35,6 +35,9 @@ const IPV4_COMPATIBLE_RANGE = '::/96';
 // Full-width punctuation ends a link, because CJK text puts no space after one.
 const LINK_PATTERN =
   /https?:\/\/[^\s<>"“”«»、。，！？；（）【】「」『』《》\u200b]+/gi;
+/** A whole text such as "https://host/My Trip.mp4". Its first word has no query or extension. */
+const SPACED_FILE_LINK =
+  /^https?:\/\/(?:[^\s/?#]+\/)+[^\s/?#.]+ [^\n\r:?#]*\.(mp4|m4v|mov|mkv|webm|m3u8|mp3|m4a)(\?\S*)?$/i;
 const TRAILING_PUNCTUATION = ".,;:!?'‘’…*";
 const OPENING_BRACKETS = '([{';
 const CLOSING_BRACKETS = ')]}';
@@ -120,6 +123,13 @@ function trimTrailingPunctuation(link: string): string {
 
 /** Returns the distinct http(s) links in text, in order. They are not validated. */
 export function extractLinks(text: string): string[] {
+  const trimmedText = text.trim();
+  if (
+    trimmedText.length <= MAX_LINK_LENGTH &&
+    SPACED_FILE_LINK.test(trimmedText)
+  ) {
+    return [trimmedText.replace(/ /g, '%20')];
+  }
   const links = new Set<string>();
   const pattern = new RegExp(LINK_PATTERN);
   for (let match = pattern.exec(text); match; match = pattern.exec(text)) {

@@ -25,7 +25,13 @@ export function createLookupClient(
           cachedClip.hosts.forEach(host => session.requireAllowedHost(host));
           return cachedClip.clip;
         }
-        const clip = await resolveClip(session, playlistCache, link);
+        // A download bypasses the cache after its URL was refused, as a single-use URL is.
+        const clip = await resolveClip(
+          session,
+          playlistCache,
+          link,
+          bypassCache,
+        );
         await clipCache.writeClip({ clip, hosts: [...session.hosts] });
         return clip;
       }, signal);

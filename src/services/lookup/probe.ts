@@ -18,6 +18,7 @@ import {
   getMimeType,
   isCompressed,
   isSuccess,
+  isUrlRefusal,
   parseContentRange,
   requireSuccess,
 } from './network/responses';
@@ -131,9 +132,16 @@ export async function probeUrl(
   // A redirect can drop the Range header, so a 200 then says nothing about the final server.
   const isRangeUntested =
     probe.status !== 206 && (!isRanged || probe.url !== url);
-  return isRangeUntested && !isDocumentFormat(probe.format)
-    ? sendProbe(probe.url, true)
-    : probe;
+  if (!isRangeUntested || isDocumentFormat(probe.format)) {
+    return probe;
+  }
+  return sendProbe(probe.url, true).catch(error => {
+    if (probe.url === url || !isUrlRefusal(error)) {
+      throw error;
+    }
+    // The redirect's target is single-use, so each request must start at url.
+    return { ...probe, url };
+  });
 }
 
 export function isProbeComplete({ bytes, byteLength }: Probe): boolean {

@@ -6,6 +6,7 @@ import { mergeSources } from './mergeSources';
 import type { AllowedUrl, Session } from './network/session';
 import { resolvePage } from './page/resolvePage';
 import { probeUrl } from './probe';
+import { resolveLinkedMedia } from './resolveLinkedMedia';
 import { createMediaResolver } from './resolveMedia';
 import { getFileTitle, normalizeTitle } from './title';
 
@@ -13,6 +14,7 @@ export async function resolveClip(
   session: Session,
   playlistCache: PlaylistCache,
   { url, host }: AllowedUrl,
+  verifiesRedirect: boolean,
 ): Promise<ClipInfo> {
   const resolveMedia = createMediaResolver(session, playlistCache);
   const probe = await probeUrl(session, url);
@@ -20,7 +22,13 @@ export async function resolveClip(
     probe.format === 'page'
       ? await resolvePage(session, probe, resolveMedia)
       : {
-          sources: [await resolveMedia(probe)],
+          sources: [
+            await resolveLinkedMedia(session, resolveMedia, {
+              linkUrl: url,
+              probe,
+              verifiesRedirect,
+            }),
+          ],
           title: getFileTitle(url, probe),
           thumbnailUrl: null,
         };

@@ -14,18 +14,33 @@ export function normalizeTitle(text: string | null): string | null {
   return Array.from(line).slice(0, MAX_TITLE_LENGTH).join('').trim() || null;
 }
 
+/** Returns null when text is not percent-encoded UTF-8. */
+function decodeUtf8(text: string): string | null {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return null;
+  }
+}
+
 function decodePathSegment(url: string): string {
   const segment = getLastPathSegment(url);
-  try {
-    return decodeURIComponent(segment);
-  } catch {
-    return segment;
-  }
+  return decodeUtf8(segment) ?? segment;
+}
+
+/** Servers put raw UTF-8 in a header, which an HTTP client may read as Latin-1. */
+function decodeHeaderText(text: string): string {
+  const encodedText = text.replace(
+    /[%\x80-\xff]/g,
+    character => `%${character.charCodeAt(0).toString(16)}`,
+  );
+  return decodeUtf8(encodedText) ?? text;
 }
 
 function getAttachmentName({ headers }: Probe): string | undefined {
   const header = headers['content-disposition'];
-  return header && parse(header).parameters.filename?.replace(/^.*[/\\]/, '');
+  const fileName = header && parse(header).parameters.filename;
+  return fileName && decodeHeaderText(fileName).replace(/^.*[/\\]/, '');
 }
 
 /** Returns the Content-Disposition name, else the last path segment, without a media extension. */

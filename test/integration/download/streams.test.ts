@@ -1,11 +1,11 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { expectSynchronizedVideo } from '../processing/mediaAssertions';
 import {
   generateSeparateTracks,
   generateTrack,
   joinTracks,
 } from '../processing/mediaFixtures';
-import { setUpPipeline } from './pipelineHarness';
+import { setUpPipeline, waitUntil } from './pipelineHarness';
 
 const BASE_URL = 'https://hls.example';
 
@@ -186,5 +186,50 @@ test.each(['text/html', 'video/mp2t'])(
 
     expect(job.errorCode).toBe('invalid_media');
     expect(harness.listAssets()).toEqual([]);
+  },
+);
+
+test('a segment served as text/html is saved', async () => {
+  const url = serveTrack('main', tracks.mpegts);
+  harness.server.addResource(`${BASE_URL}/main-2.ts`, {
+    content: readFileSync(tracks.mpegts.segments[2].path),
+    contentType: 'text/html',
+  });
+
+  await expectSynchronizedVideo(await downloadLink(url), 8, [5]);
+});
+
+test.each([
+  ['is downloaded again when the stream was replaced', 188, [undefined]],
+  ['is kept when the stream is unchanged', 0, []],
+])(
+  'after Resume, a stored segment %s',
+  async (_, addedBytes, expectedRanges) => {
+    const segmentUrl = `${BASE_URL}/main-0.ts`;
+    const content = readFileSync(tracks.mpegts.segments[0].path);
+    const clip = await harness.lookUpClip(serveTrack('main', tracks.mpegts));
+    harness.server.setFault(`${BASE_URL}/main-2.ts`, { stallAfterBytes: 0 });
+    const jobId = await harness.enqueueClip(clip);
+    const { rootDirectory } = harness.device.fileSystem;
+    await waitUntil(() =>
+      existsSync(`${rootDirectory}/jobs/${jobId}/source/inputs/main-0.ts`),
+    );
+    harness.service.pauseJob(jobId);
+    harness.server.setFault(`${BASE_URL}/main-2.ts`, null);
+    harness.server.addResource(segmentUrl, {
+      content: Buffer.concat([content, content.subarray(0, addedBytes)]),
+    });
+    harness.server.requests.length = 0;
+
+    harness.service.resumeJob(jobId);
+    await harness.waitForOutcome(jobId);
+
+    const ranges = harness.server.requests
+      .filter(({ url }) => url === segmentUrl)
+      .map(({ headers }) => headers.range);
+    expect(ranges.slice(ranges.indexOf('bytes=0-0'))).toEqual([
+      'bytes=0-0',
+      ...expectedRanges,
+    ]);
   },
 );

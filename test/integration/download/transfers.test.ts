@@ -255,3 +255,20 @@ test.each(['🎬'.repeat(80), '...and then', '../a/b'])(
     ]);
   },
 );
+
+test('a file whose weak ETag changes between parts is downloaded in one request', async () => {
+  const content = createPaddedMp4Content(
+    getMediaPath('coast.mp4'),
+    FOUR_PART_BYTES,
+    0,
+  );
+  harness.server.addResource(FILE_URL, { content, etag: 'W/"1"' });
+  const clip = await harness.lookUpClip(FILE_URL);
+  harness.server.setFault(FILE_URL, ({ headers }) =>
+    headers.range?.startsWith('bytes=0-') ? null : { etag: 'W/"2"' },
+  );
+
+  await harness.downloadClip(clip);
+
+  expect(harness.server.requests.at(-1).headers.range).toBeUndefined();
+});

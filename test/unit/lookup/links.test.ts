@@ -112,3 +112,12 @@ describe('extractLinks', () => {
     expect(extractLinks('Links start with https://.')).toEqual([]);
   });
 });
+
+test.each([
+  ['https://v.example/My Trip 2.mp4', 'https://v.example/My%20Trip%202.mp4'],
+  ['https://v.example/a b/c.m3u8?t=1', 'https://v.example/a%20b/c.m3u8?t=1'],
+  ['https://v.example/a.mp4 or b.mp4', 'https://v.example/a.mp4'],
+  ['https://v.example/watch look at this', 'https://v.example/watch'],
+])('the text %s, which has spaces, holds the link %s', (text, link) => {
+  expect(extractLinks(text)).toEqual([link]);
+});

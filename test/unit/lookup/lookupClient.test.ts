@@ -251,12 +251,34 @@ describe('the file of an option', () => {
   test.each([
     [{ etag: '"a"', 'last-modified': LAST_MODIFIED }, '"a"'],
     [{ etag: 'W/"a"', 'last-modified': LAST_MODIFIED }, LAST_MODIFIED],
-    [{ etag: 'W/"a"' }, null],
+    [{ etag: 'W/"a"' }, 'W/"a"'],
   ])('takes from %j the validator %s', async (headers, validator) => {
     const clip = await lookUp({ [FILE_URL]: { ...OPAQUE_VIDEO, headers } });
 
     expect(clip.options[0].file.validator).toBe(validator);
   });
+
+  test.each([
+    ['a repeated lookup', { bypassCache: true }, true],
+    ['a server without ranges', {}, false],
+  ])(
+    'is requested by its link when %s shows a single-use redirect',
+    async (_, options, acceptsRanges) => {
+      const linkUrl = 'https://go.example/v';
+      const harness = createHarness({
+        [linkUrl]: { redirectUrl: FILE_URL },
+        get [FILE_URL]() {
+          return harness.httpClient.requests.length > 1
+            ? { status: 403 }
+            : { ...OPAQUE_VIDEO, acceptsRanges };
+        },
+      });
+
+      const clip = await harness.lookUp(linkUrl, options);
+
+      expect(clip.options[0].streamUrl).toBe(linkUrl);
+    },
+  );
 
   test('is probed again at its final URL when a redirect drops Range', async () => {
     const clip = await lookUp({
@@ -276,6 +298,8 @@ describe('the file of an option', () => {
     ['/100%.mp4', undefined, '100%'],
     ['/get', 'attachment; filename="dir/Report.mp4"', 'Report'],
     ['/get', "inline; filename*=UTF-8''%C3%89t%C3%A9.mp4", 'Été'],
+    ['/get', 'attachment; filename="caf\xc3\xa9 100%.mp4"', 'café 100%'],
+    ['/get', 'attachment; filename="caf\xe9.mp4"', 'café'],
     ['/get', ';;"', 'get'],
     ['/', undefined, 'v.example'],
   ])(

@@ -221,3 +221,39 @@ test('the playlist cache evicts its oldest entries past 50,000 segments', () => 
 
   expect(urls.filter(url => cache.takePlaylist(url))).toEqual(['b', 'c']);
 });
+
+describe('EXT-X-DEFINE', () => {
+  const createDefiningPlaylist = attributes =>
+    createMediaPlaylist(
+      `#EXT-X-DEFINE:${attributes}`,
+      '#EXTINF:10,',
+      '1.ts?t={$token}',
+    );
+
+  test('substitutes a VALUE', async () => {
+    const playlist = createDefiningPlaylist('NAME="token",VALUE="abc"');
+
+    expect(await readSegments(playlist)).toMatchObject([
+      { url: `${ORIGIN}/1.ts?t=abc` },
+    ]);
+  });
+
+  test("substitutes a QUERYPARAM from the playlist's URL", async () => {
+    const url = `${PLAYLIST_URL}?token=a+b%3D`;
+    const harness = createHarness({
+      [url]: createDefiningPlaylist('QUERYPARAM="token"'),
+    });
+
+    expect(await harness.readSegments(url)).toMatchObject([
+      { url: `${ORIGIN}/1.ts?t=a+b=` },
+    ]);
+  });
+
+  test('refuses a reference to an IMPORT', async () => {
+    const playlist = createDefiningPlaylist('IMPORT="token"');
+
+    await expect(readSegments(playlist)).rejects.toThrow(
+      'The variable token has no value.',
+    );
+  });
+});

@@ -7,6 +7,7 @@ import {
   getUnverifiedPath,
   readInventory,
 } from './inventory';
+import { isStreamReplaced } from './isStreamReplaced';
 import { joinParts } from './joinParts';
 import { readManifest, type Manifest } from './manifest';
 import { runPartPool } from './partPool';
@@ -114,10 +115,16 @@ export async function downloadSource(
   for (;;) {
     try {
       throwIfAborted(run.signal);
-      plan ??= await planSource(context, run, bypassesCache);
-      if (plan.manifest.fingerprint !== manifest?.fingerprint) {
-        await replaceManifest(context, run, plan.manifest);
-        manifest = plan.manifest;
+      if (!plan) {
+        const newPlan = await planSource(context, run, bypassesCache);
+        if (
+          newPlan.manifest.fingerprint !== manifest?.fingerprint ||
+          (await isStreamReplaced(context, run, newPlan))
+        ) {
+          await replaceManifest(context, run, newPlan.manifest);
+          manifest = newPlan.manifest;
+        }
+        plan = newPlan;
       }
       const activePlan = usesRanges ? plan : disableRanges(plan);
       await downloadMissingParts(context, run, activePlan);

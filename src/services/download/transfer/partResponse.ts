@@ -22,7 +22,8 @@ export function createPartHeaders({
   if (end !== null) {
     const offset = resource.byteRange?.offset ?? 0;
     headers.Range = `bytes=${offset + start}-${offset + end - 1}`;
-    if (resource.validator !== null) {
+    // If-Range never matches a weak ETag, so only hasOtherValidator compares one.
+    if (resource.validator?.startsWith('W/') === false) {
       headers['If-Range'] = resource.validator;
     }
   }
@@ -40,6 +41,10 @@ function getContentLength(head: ResponseHead): number | null {
   return /^\d+$/.test(value) && !isEncoded(head) ? Number(value) : null;
 }
 
+function removeWeakPrefix(validator: string): string {
+  return validator.replace(/^W\//, '');
+}
+
 /** Detects a changed file on a server that ignores If-Range. */
 function hasOtherValidator(
   { validator }: Resource,
@@ -47,8 +52,12 @@ function hasOtherValidator(
 ): boolean {
   const value = validator?.endsWith(' GMT')
     ? headers['last-modified']
-    : headers.etag?.replace(/^W\//, '');
-  return validator !== null && value !== undefined && value !== validator;
+    : headers.etag;
+  return (
+    validator !== null &&
+    value !== undefined &&
+    removeWeakPrefix(value) !== removeWeakPrefix(validator)
+  );
 }
 
 function verifyPartialResponse(part: Part, head: ResponseHead): BodyExtent {
@@ -82,7 +91,6 @@ function verifyFullResponse(part: Part, head: ResponseHead): BodyExtent {
   const contentLength = getContentLength(head);
   const isPlannedLength =
     contentLength !== null && contentLength === resource.byteLength;
-  // Some servers label media as HTML, but an error page does not have the media's length.
   const isHtml = /html/i.test(head.headers['content-type'] ?? '');
   const isEntireResource =
     end === null ||
@@ -91,7 +99,11 @@ function verifyFullResponse(part: Part, head: ResponseHead): BodyExtent {
     (contentLength === null || isPlannedLength) &&
     !hasOtherValidator(resource, head);
 
-  if (isHtml && !isPlannedLength) {
+  const hasOtherLength =
+    contentLength !== null && resource.byteLength !== null && !isPlannedLength;
+
+  // Some servers label media as HTML. Where no length tells it from a page, verification does.
+  if (isHtml && (hasOtherLength || (!isEntireResource && !isPlannedLength))) {
     throw new AppError('invalid_media', `${resource.name} is an HTML page.`);
   }
   if (!isEntireResource || (resource.acceptsRanges && !isPlannedVersion)) {
@@ -105,7 +117,11 @@ function verifyFullResponse(part: Part, head: ResponseHead): BodyExtent {
   return {
     byteCount,
     resourceLength: byteCount,
-    isResumable: acceptsRanges && byteCount !== null && !isEncoded(head),
+    isResumable:
+      acceptsRanges &&
+      byteCount !== null &&
+      !isEncoded(head) &&
+      (!isHtml || isPlannedLength),
   };
 }
 

@@ -15,7 +15,7 @@ export interface Resource {
   /** Non-null when the resource is a range of url. */
   byteRange: ByteRange | null;
   byteLength: number | null;
-  /** The If-Range value. */
+  /** An ETag or a Last-Modified date. */
   validator: string | null;
   /** Null when only a response can tell. */
   acceptsRanges: boolean | null;

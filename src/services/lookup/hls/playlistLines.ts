@@ -3,8 +3,10 @@ import { parse, setOptions, type types } from 'hls-parser';
 import { AppError } from '../../../domain/errors';
 import { createNoVideoError } from '../alternatives';
 import { getFormatByText } from '../contentFormat';
+import type { TextDocument } from '../documents';
 import { MAX_SEGMENT_COUNT } from '../limits';
 import { forEachTextChunk } from '../textChunks';
+import { createVariableSubstitutor } from './playlistVariables';
 
 const MAX_LINE_LENGTH = 16_384;
 const KEY_TAG = /^#EXT-X-(SESSION-KEY|KEY|FAXS-CM)\b/i;
@@ -34,18 +36,19 @@ export function isUriLine(line: string): boolean {
 
 /** Returns the URI lines and the relevant tags. Rejects with 'protected' at the first key tag. */
 export async function readPlaylistLines(
-  bytes: Uint8Array,
+  { url, bytes }: TextDocument,
   signal: AbortSignal,
 ): Promise<string[]> {
   if (getFormatByText(bytes) !== 'playlist') {
     throw createNoVideoError('The response does not start with #EXTM3U.');
   }
+  const substituteVariables = createVariableSubstitutor(url);
   const lines: string[] = [];
   let uriCount = 0;
   let partialLine = '';
 
   function addLine(rawLine: string): void {
-    const line = normalizeLine(rawLine.trim());
+    const line = normalizeLine(substituteVariables(rawLine.trim()));
     if (line === null) {
       return;
     }

@@ -84,8 +84,9 @@ export async function resolvePlaylist(
   playlistCache: PlaylistCache,
   probe: Probe,
 ): Promise<MediaSource> {
-  const { url, bytes } = await completeDocument(session, probe, 'playlist');
-  const lines = await readPlaylistLines(bytes, session.signal);
+  const playlist = await completeDocument(session, probe, 'playlist');
+  const { url } = playlist;
+  const lines = await readPlaylistLines(playlist, session.signal);
   return isMultivariant(lines)
     ? resolveMultivariantPlaylist(session, playlistCache, url, lines)
     : resolveMediaPlaylist(session, playlistCache, url, lines);

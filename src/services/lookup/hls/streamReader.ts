@@ -49,7 +49,7 @@ export async function fetchMediaPlaylist(
   url: string,
 ): Promise<MediaPlaylist> {
   const playlist = await fetchDocument(session, url, 'playlist');
-  const lines = await readPlaylistLines(playlist.bytes, session.signal);
+  const lines = await readPlaylistLines(playlist, session.signal);
   if (isMultivariant(lines)) {
     throw createNoVideoError('url is a multivariant playlist.');
   }

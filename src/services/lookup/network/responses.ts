@@ -1,4 +1,4 @@
-import { createStatusError } from '../../../domain/errors';
+import { createStatusError, getErrorCode } from '../../../domain/errors';
 import type {
   HttpResponse,
   ResponseHead,
@@ -22,6 +22,11 @@ export function requireSuccess(response: HttpResponse): HttpResponse {
   return response;
 }
 
+/** Whether error is the 4xx status with which a server refuses a used or expired URL. */
+export function isUrlRefusal(error: unknown): boolean {
+  return ['not_public', 'link_unavailable'].includes(getErrorCode(error));
+}
+
 /** Returns the lower-case type without its parameters, or '' when there is none. */
 export function getMimeType({ headers }: ResponseHead): string {
   return (headers['content-type'] ?? '')
@@ -34,11 +39,11 @@ export function isCompressed({ headers }: ResponseHead): boolean {
   return /gzip|br|deflate|zstd/i.test(headers['content-encoding'] ?? '');
 }
 
-/** Returns the If-Range value: a strong ETag, else Last-Modified. */
+/** Returns a strong ETag, else Last-Modified, else a weak ETag. */
 export function getValidator({ headers }: ResponseHead): string | null {
   return headers.etag && !headers.etag.startsWith('W/')
     ? headers.etag
-    : (headers['last-modified'] ?? null);
+    : (headers['last-modified'] ?? headers.etag ?? null);
 }
 
 export function parseContentRange(head: ResponseHead): ContentRange | null {
