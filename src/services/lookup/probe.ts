@@ -30,6 +30,7 @@ const RANGE_NOT_SATISFIABLE = 416;
 export interface Probe extends ResponseHead {
   /** The URL after redirects. */
   url: string;
+  requestedUrl: string;
   /** The format by the first bytes, else declaredFormat. */
   format: ContentFormat | null;
   /** The format by the content type, else by the extension. */
@@ -84,6 +85,7 @@ function createProbe(response: HttpResponse, requestedUrl: string): Probe {
     status,
     headers,
     url: finalUrl,
+    requestedUrl,
     format: sniffedFormat ?? declaredFormat,
     declaredFormat,
     bytes,

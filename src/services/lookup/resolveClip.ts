@@ -6,7 +6,6 @@ import { mergeSources } from './mergeSources';
 import type { AllowedUrl, Session } from './network/session';
 import { resolvePage } from './page/resolvePage';
 import { probeUrl } from './probe';
-import { resolveLinkedMedia } from './resolveLinkedMedia';
 import { createMediaResolver } from './resolveMedia';
 import { getFileTitle, normalizeTitle } from './title';
 
@@ -16,19 +15,17 @@ export async function resolveClip(
   { url, host }: AllowedUrl,
   verifiesRedirect: boolean,
 ): Promise<ClipInfo> {
-  const resolveMedia = createMediaResolver(session, playlistCache);
+  const resolveMedia = createMediaResolver(
+    session,
+    playlistCache,
+    verifiesRedirect,
+  );
   const probe = await probeUrl(session, url);
   const { sources, title, thumbnailUrl } =
     probe.format === 'page'
       ? await resolvePage(session, probe, resolveMedia)
       : {
-          sources: [
-            await resolveLinkedMedia(session, resolveMedia, {
-              linkUrl: url,
-              probe,
-              verifiesRedirect,
-            }),
-          ],
+          sources: [await resolveMedia(probe)],
           title: getFileTitle(url, probe),
           thumbnailUrl: null,
         };

@@ -272,3 +272,20 @@ test('a file whose weak ETag changes between parts is downloaded in one request'
 
   expect(harness.server.requests.at(-1).headers.range).toBeUndefined();
 });
+
+test('a short body without Content-Length is not kept as a prefix', async () => {
+  const { clip, expectedHash } = await lookUpFile(ONE_PART_BYTES);
+  const { downloader } = harness.device;
+  jest
+    .spyOn(downloader, 'downloadFile')
+    .mockImplementationOnce(async ({ destinationPath }) => {
+      await harness.device.fileSystem.writeFile(
+        destinationPath,
+        '{"error":1}',
+        'utf8',
+      );
+      return { status: 200, headers: { 'content-type': 'application/json' } };
+    });
+
+  expectSavedHash(await harness.downloadClip(clip), expectedHash);
+});

@@ -117,11 +117,8 @@ function verifyFullResponse(part: Part, head: ResponseHead): BodyExtent {
   return {
     byteCount,
     resourceLength: byteCount,
-    isResumable:
-      acceptsRanges &&
-      byteCount !== null &&
-      !isEncoded(head) &&
-      (!isHtml || isPlannedLength),
+    // Without a Content-Length, a short body may be an error message and not a prefix.
+    isResumable: acceptsRanges && contentLength !== null,
   };
 }
 
