@@ -1,3 +1,4 @@
+import { dirname } from 'node:path';
 import {
   createFileContent,
   createPaddedMp4Content,
@@ -288,4 +289,25 @@ test('a short body without Content-Length is not kept as a prefix', async () => 
     });
 
   expectSavedHash(await harness.downloadClip(clip), expectedHash);
+});
+
+test('the temporary copy of an interrupted gallery write is ignored', async () => {
+  const { clip, expectedHash } = await lookUpFile(ONE_PART_BYTES);
+  const { fileSystem, mediaStoreWriter } = harness.device;
+  jest
+    .spyOn(mediaStoreWriter, 'saveVideo')
+    .mockImplementationOnce(async path => {
+      await fileSystem.writeFile(
+        `${dirname(path)}/.pending-1`,
+        'partial',
+        'utf8',
+      );
+      throw new Error('The write was interrupted.');
+    });
+  const { id } = await harness.downloadClip(clip);
+
+  harness.service.retryJob(id);
+  await waitUntil(() => harness.getJob(id).state === 'completed');
+
+  expectSavedHash(harness.getJob(id), expectedHash);
 });

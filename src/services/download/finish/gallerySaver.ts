@@ -38,7 +38,11 @@ export function createGallerySaver(
 
   async function findNamedFile(job: DownloadJob): Promise<NamedFile | null> {
     const { galleryDirectory } = getPaths(job.id);
-    const [entry] = await fileSystem.listDirectory(galleryDirectory);
+    const entries = await fileSystem.listDirectory(galleryDirectory);
+    // A killed gallery write can leave its temporary copy beside the file.
+    const entry = entries.find(({ name }) =>
+      name.endsWith(`.${job.container}`),
+    );
     return entry
       ? {
           // iOS lists names in decomposed form.
