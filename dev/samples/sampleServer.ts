@@ -35,6 +35,7 @@ async function sendResponse(
   const bodyLength = plan.end - plan.start;
   record.status = plan.status;
   record.respondedAtMs = Date.now();
+  response.useChunkedEncodingByDefault = !fault.omitsChunking;
   response.writeHead(plan.status, {
     ...plan.headers,
     ...(fault.omitsContentLength ? {} : { 'content-length': bodyLength }),

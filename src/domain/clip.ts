@@ -5,7 +5,7 @@ export const mediaKindSchema = z.enum(['video', 'audio']);
 
 const remoteFileSchema = z.object({
   byteLength: z.number().nullable(),
-  /** The If-Range value: a strong ETag, else Last-Modified. */
+  /** A strong ETag, else Last-Modified, else a weak ETag. */
   validator: z.string().nullable(),
   acceptsRanges: z.boolean(),
   /** True when the source bytes are not already a file of the option's container and kind. */

@@ -28,6 +28,8 @@ export interface TranscodeRequest {
   workDirectory: string;
   /** Whether a video output without an audio track is a failure. */
   expectsAudio: boolean;
+  /** True when an input's end could not be verified. Missing HLS time is then never excused. */
+  mayBeTruncated: boolean;
   /** In the source's timeline. */
   trimRange: TrimRange | null;
   /** The title tag of an audio output. */

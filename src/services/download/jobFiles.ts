@@ -6,9 +6,11 @@ export const JOBS_DIRECTORY = 'jobs';
 /** Absolute paths of one job's temporary files. */
 export interface JobPaths {
   directory: string;
-  /** Holds the next four paths, so that one call removes everything but the finished file. */
+  /** Holds the next five paths, so that one call removes everything but the finished file. */
   sourceDirectory: string;
   manifestPath: string;
+  /** An empty file that exists once an input has arrived without a verifiable end. */
+  unverifiedEndMarkerPath: string;
   /** Transfers in flight, and verified parts of incomplete resources. */
   partsDirectory: string;
   /** Complete resources: the direct file, or HLS segments. */
@@ -55,6 +57,7 @@ export function createJobFiles({
       directory,
       sourceDirectory,
       manifestPath: `${sourceDirectory}/manifest.json`,
+      unverifiedEndMarkerPath: `${sourceDirectory}/unverified-end`,
       partsDirectory: `${sourceDirectory}/parts`,
       inputsDirectory: `${sourceDirectory}/inputs`,
       workDirectory: `${sourceDirectory}/work`,

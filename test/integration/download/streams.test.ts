@@ -233,3 +233,18 @@ test.each([
     ]);
   },
 );
+
+test('fails when a segment without a length or chunks is cut short', async () => {
+  const url = serveTrack('cut', tracks.mpegts);
+  harness.server.setFault(`${BASE_URL}/cut-2.ts`, {
+    omitsContentLength: true,
+    omitsChunking: true,
+    closeAfterBytes: Math.floor(
+      readFileSync(tracks.mpegts.segments[2].path).length / 2,
+    ),
+  });
+
+  const job = await harness.downloadClip(await harness.lookUpClip(url));
+
+  expect(job).toMatchObject({ state: 'failed', errorCode: 'invalid_media' });
+});

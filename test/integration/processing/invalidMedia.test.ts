@@ -6,6 +6,7 @@ import {
   createDirectory,
   createFileInput,
   createHlsInput,
+  createRequest,
   generateFile,
   generateSeparateTracks,
   generateTrack,
@@ -120,6 +121,44 @@ test('refuses an invalid first segment of a trimmed stream', async () => {
     },
   );
 });
+
+describe('a segment that is cut in half', () => {
+  const cutInHalf = bytes => bytes.subarray(0, bytes.length / 2);
+
+  test.each([
+    ['mpegts', 1],
+    ['mpegts', 3],
+    ['fmp4', 1],
+    ['fmp4', 3],
+  ])(
+    'is refused in an %s stream at index %i when the transfer could not verify its end',
+    async (segmentType, index) => {
+      await expectInvalidMedia(
+        createHlsInput(corruptSegment(tracks[segmentType], index, cutInHalf)),
+        { mayBeTruncated: true },
+      );
+    },
+  );
+
+  test('is refused when FFmpeg drops the fMP4 segments after it', async () => {
+    await expectInvalidMedia(
+      createHlsInput(corruptSegment(tracks.fmp4, 1, cutInHalf)),
+    );
+  });
+});
+
+test.each(['mpegts', 'fmp4'])(
+  'accepts a complete %s stream when the transfer could not verify its end',
+  async segmentType => {
+    const { durationSec } = await transcoder.transcode(
+      createRequest(createHlsInput(tracks[segmentType]), {
+        mayBeTruncated: true,
+      }),
+    );
+
+    expect(durationSec).toBeCloseTo(8, 0);
+  },
+);
 
 test('refuses a stream that has only gaps', async () => {
   await expectInvalidMedia(

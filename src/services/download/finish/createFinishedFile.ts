@@ -61,6 +61,9 @@ async function transcodeInput(
     outputPath,
     workDirectory: paths.workDirectory,
     expectsAudio,
+    mayBeTruncated:
+      (await context.fileSystem.getFileSize(paths.unverifiedEndMarkerPath)) !==
+      null,
     trimRange: job.trimRange,
     title: job.title,
     coverPath: job.kind === 'audio' ? await getCoverPath(context, run) : null,

@@ -11,6 +11,8 @@ export interface BodyExtent {
   resourceLength: number | null;
   /** Whether a range request can continue a prefix of the body. */
   isResumable: boolean;
+  /** False when only the connection's close ends the body, so that a cut looks like its end. */
+  hasVerifiableEnd: boolean;
 }
 
 export function createPartHeaders({
@@ -83,7 +85,12 @@ function verifyPartialResponse(part: Part, head: ResponseHead): BodyExtent {
       `Content-Range "${contentRange}" is not offset ${part.start} of the planned ${part.resource.name}.`,
     );
   }
-  return { byteCount, resourceLength, isResumable: true };
+  return {
+    byteCount,
+    resourceLength,
+    isResumable: true,
+    hasVerifiableEnd: true,
+  };
 }
 
 function verifyFullResponse(part: Part, head: ResponseHead): BodyExtent {
@@ -119,6 +126,10 @@ function verifyFullResponse(part: Part, head: ResponseHead): BodyExtent {
     resourceLength: byteCount,
     // Without a Content-Length, a short body may be an error message and not a prefix.
     isResumable: acceptsRanges && contentLength !== null,
+    hasVerifiableEnd:
+      byteCount !== null ||
+      isEncoded(head) ||
+      /chunked/i.test(head.headers['transfer-encoding'] ?? ''),
   };
 }
 

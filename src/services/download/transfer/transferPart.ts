@@ -87,6 +87,9 @@ export async function transferPart(
     return { remainingPart: part, error };
   }
 
+  if (!extent.hasVerifiableEnd) {
+    await fileSystem.writeFile(paths.unverifiedEndMarkerPath, '', 'utf8');
+  }
   const resourceLength = extent.resourceLength ?? byteCount;
   await fileSystem.moveFile(
     path,

@@ -10,6 +10,7 @@ import {
   createReportArguments,
   MIN_JUMP_SEC,
   readTimestampReport,
+  type TimestampJump,
 } from './timestampReport';
 
 /** Far longer than a segment, so that a packet's timestamp identifies its segment. */
@@ -66,23 +67,38 @@ function createConcatEntry(
   };
 }
 
-/** Demuxes each segment of one track separately, and rejects unless every one yields a packet. */
+/** A jump also marks the end of the packets before it, so this sums the time between jumps. */
+function sumSegmentDurations(jumps: TimestampJump[]): number {
+  return jumps
+    .slice(1)
+    .reduce(
+      (sumSec, jump, index) =>
+        sumSec + jump.timeSec - jump.offsetSec - Number(jumps[index]?.timeSec),
+      0,
+    );
+}
+
+/**
+ * Demuxes each segment of one track separately, and rejects unless every one yields a packet.
+ * Resolves with the seconds of media that they hold.
+ */
 export async function verifySegmentContents(
   context: ProcessingContext,
   segments: TimedSegment[],
   workDirectory: string,
-): Promise<void> {
+): Promise<number> {
   // A remainder of one or two frames is too short for format detection.
   const verifiedSegments = segments.filter(
     ({ durationSec }) => durationSec >= MIN_JUMP_SEC,
   );
   if (verifiedSegments.length === 0) {
-    return;
+    return 0;
   }
   const reportPath = `${workDirectory}/segment-timestamps.txt`;
   const inputArguments = await writeConcatScript(
     context,
-    verifiedSegments.map(createConcatEntry),
+    // The repeated entry adds a jump at the end of the last segment.
+    [...verifiedSegments, ...verifiedSegments.slice(-1)].map(createConcatEntry),
     `${workDirectory}/segments.ffconcat`,
   );
   await runFfmpeg(context, [
@@ -93,9 +109,11 @@ export async function verifySegmentContents(
       ? new AppError('invalid_media', error.message)
       : error;
   });
-  const jumps = (await readTimestampReport(context, reportPath)).flat();
+  const streamJumps = await readTimestampReport(context, reportPath);
   const readableIndexes = new Set(
-    jumps.map(({ timeSec }) => Math.round(timeSec / SEGMENT_INTERVAL_SEC)),
+    streamJumps
+      .flat()
+      .map(({ timeSec }) => Math.round(timeSec / SEGMENT_INTERVAL_SEC)),
   );
   const invalidSegment = verifiedSegments.find(
     (_, index) => !readableIndexes.has(index),
@@ -106,4 +124,5 @@ export async function verifySegmentContents(
       `Segment ${invalidSegment.path} holds no media.`,
     );
   }
+  return Math.min(...streamJumps.map(sumSegmentDurations));
 }

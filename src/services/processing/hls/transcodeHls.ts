@@ -1,4 +1,4 @@
-import { getErrorCode } from '../../../domain/errors';
+import { AppError, getErrorCode } from '../../../domain/errors';
 import type {
   TranscodeInput,
   TranscodeRequest,
@@ -51,20 +51,42 @@ async function verifyTracks(
     const actualSec = Math.max(
       ...selectTrackItems(timeline, trackIndex, streamEnds),
     );
-    if (
-      // After a trim, an invalid first segment shifts the range and leaves its duration unchanged.
-      request.trimRange ||
-      Math.abs(actualSec - expectedSec) > MIN_JUMP_SEC ||
-      hasUndeclaredHole(
-        segments,
-        selectTrackItems(timeline, trackIndex, streamJumps),
-      )
-    ) {
-      await verifySegmentContents(context, segments, request.workDirectory);
+    const hasHole = hasUndeclaredHole(
+      segments,
+      selectTrackItems(timeline, trackIndex, streamJumps),
+    );
+    if (hasHole && request.mayBeTruncated) {
+      throw new AppError(
+        'invalid_media',
+        `Track ${trackIndex} lacks time that its playlist declares.`,
+      );
     }
-    const toleranceSec =
-      getDurationTolerance(expectedSec) + getRoundingTolerance(segments);
-    verifyMinimumDuration(actualSec, expectedSec, toleranceSec);
+    // After a trim, an invalid first segment shifts the range and leaves its duration unchanged.
+    if (
+      hasHole ||
+      request.trimRange ||
+      Math.abs(actualSec - expectedSec) > MIN_JUMP_SEC
+    ) {
+      const readableSec = await verifySegmentContents(
+        context,
+        segments,
+        request.workDirectory,
+      );
+      // One truncated fMP4 segment makes FFmpeg drop the valid segments after it.
+      const trimmedSec = trackEndSec - expectedSec;
+      verifyMinimumDuration(
+        actualSec,
+        Math.min(readableSec - trimmedSec, expectedSec),
+      );
+    }
+    const roundingSec = request.mayBeTruncated
+      ? 0
+      : getRoundingTolerance(segments);
+    verifyMinimumDuration(
+      actualSec,
+      expectedSec,
+      getDurationTolerance(expectedSec) + roundingSec,
+    );
   }
 }
 
