@@ -23,7 +23,7 @@ export function createForegroundService(): ForegroundService {
       : new Promise(resolve => taskResolvers.push(resolve)),
   );
 
-  async function start(content: NotificationContent): Promise<void> {
+  async function startService(content: NotificationContent): Promise<void> {
     // The task can begin before displayNotification resolves.
     notificationId = content.id;
     try {
@@ -41,7 +41,9 @@ export function createForegroundService(): ForegroundService {
     isRunning: () => notificationId !== null,
     // An update omits asForegroundService, which would call startForegroundService again.
     showNotification: content =>
-      notificationId === null ? start(content) : displayNotification(content),
+      notificationId === null
+        ? startService(content)
+        : displayNotification(content),
     async stop() {
       if (notificationId === null) {
         return;

@@ -30,7 +30,7 @@ import {
   launchOnTab,
   lookUpLink,
   openTab,
-  press,
+  pressControl,
   pressDownload,
   shareText,
   swipeEntry,
@@ -69,7 +69,7 @@ test('1. Share-in: a shared MP4 link is prefilled on Add, opens Preview and play
   expectHeader('Harbour');
   expect(screen.getByTestId('player')).toHaveProp('sourceUrl', CLIP.sourceUrl);
 
-  await press('Play preview');
+  await pressControl('Play preview');
   await runAction(() =>
     fireEvent(screen.getByTestId('player'), 'event', 'playing'),
   );
@@ -93,8 +93,8 @@ test('3. HLS options: 360, 720 and 2160 are listed, and a default of 1080 presel
     resources: createStreamResources([360, 720, 2160]),
     settings: { defaultVideo: 2160 },
   });
-  await press('Video quality, 2160p');
-  await press('1080p');
+  await pressControl('Video quality, 2160p');
+  await pressControl('1080p');
   await openTab('Add');
 
   await lookUpLink(STREAM_LINK);
@@ -129,7 +129,7 @@ test('5. Rights acknowledgement: the first download is blocked until the box is 
   expectHeader('Preview');
   expect(app.listJobs()).toEqual([]);
 
-  await press(RIGHTS_LABEL);
+  await pressControl(RIGHTS_LABEL);
   await pressDownload();
   expect(getCurrentTab()).toBe('Queue');
   expect(listQueueTitles()).toEqual(['Harbour']);
@@ -141,13 +141,13 @@ test('6. Pause and resume: progress continues from 40 % with a byte-range reques
   downloader.holdAt(0.4);
   await pressDownload();
 
-  await press('Pause: Harbour');
+  await pressControl('Pause: Harbour');
   expectQueueText('Harbour', 'Paused');
   expect(getControl('Progress')).toHaveProp('aria-valuenow', 40);
   expect(downloader.countOpenTransfers()).toBe(0);
   downloader.requests.length = 0;
 
-  await press('Resume: Harbour');
+  await pressControl('Resume: Harbour');
   await transferUntil(app, 0.4);
   expect(getControl('Progress')).toHaveProp('aria-valuenow', 40);
   await transferUntil(app, 0.5);
@@ -189,7 +189,7 @@ test('8. MP3 to gallery: the job passes through processing, saves its file and n
     states.add(jobs[0].state),
   );
 
-  await press('MP3, 1.4 MB');
+  await pressControl('MP3, 1.4 MB');
   await pressDownload();
   expectQueueText('Harbour', 'Converting to MP3');
   await runAction(releaseTranscoder);
@@ -210,7 +210,7 @@ test('8. MP3 to gallery: the job passes through processing, saves its file and n
     { title: 'Saved', body: 'Harbour · MP3' },
   ]);
   await openTab('History');
-  await press(/^Harbour, MP3/);
+  await pressControl(/^Harbour, MP3/);
   expect(app.mediaStoreWriter.openedAssetIds).toEqual([
     app.listJobs()[0].galleryAssetId,
   ]);
@@ -227,7 +227,7 @@ test('9. Gallery refusal: the job fails with the permission message and a settin
     { state: 'failed', errorCode: 'no_gallery_permission' },
   ]);
   expectQueueText('Harbour', 'Amberclip needs access to your gallery');
-  await press('Open settings');
+  await pressControl('Open settings');
   expect(app.systemLauncher.openAppSettings).toHaveBeenCalledTimes(1);
 });
 
@@ -262,7 +262,7 @@ test('10. Network retry: retries follow after 2, 8 and 30 s, then the job fails 
 
   downloader.setFault(null);
   downloader.holdAt(null);
-  await press('Retry: Harbour');
+  await pressControl('Retry: Harbour');
   expect(app.listJobs()).toMatchObject([{ state: 'completed', attempts: 1 }]);
 });
 

@@ -26,7 +26,7 @@ import {
   longPress,
   lookUpLink,
   performAccessibilityAction,
-  press,
+  pressControl,
   pressDownload,
   shareText,
   transferUntil,
@@ -65,7 +65,7 @@ function expectLabelledControls() {
 async function expectLabelledControlsAfterEach(...steps) {
   expectLabelledControls();
   for (const step of steps) {
-    await (typeof step === 'function' ? step() : press(step));
+    await (typeof step === 'function' ? step() : pressControl(step));
     expectLabelledControls();
   }
 }
@@ -212,9 +212,9 @@ describe('announcements', () => {
     app.downloader.holdAt(0);
     AccessibilityInfo.announceForAccessibility.mockClear();
 
-    await press('Resume: Dunes');
+    await pressControl('Resume: Dunes');
     await transferUntil(app, 0.5);
-    await press('Pause: Dunes');
+    await pressControl('Pause: Dunes');
 
     expect(listAnnouncements()).toEqual([
       'Downloading: Dunes',

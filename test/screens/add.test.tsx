@@ -20,7 +20,7 @@ import {
   launchOnPreview,
   launchOnTab,
   lookUpLink,
-  press,
+  pressControl,
   pressTwice,
   shareText,
   typeText,
@@ -96,7 +96,7 @@ describe('link field', () => {
     const app = await launchApp();
     app.clipboard.text = `Look at this (${LINK}).`;
 
-    await press('Paste');
+    await pressControl('Paste');
 
     expect(getControl('Video link')).toHaveDisplayValue(LINK);
     expect(app.lookupClient.lookups).toEqual([]);
@@ -105,7 +105,7 @@ describe('link field', () => {
   test('Paste with an empty clipboard says what to do', async () => {
     await launchApp();
 
-    await press('Paste');
+    await pressControl('Paste');
 
     expectText('Copy a link first, then tap Paste');
   });
@@ -114,7 +114,7 @@ describe('link field', () => {
     await launchApp();
     await lookUpLink('https://videos.example/empty');
 
-    await press('Clear link');
+    await pressControl('Clear link');
 
     expect(getControl('Video link')).toHaveDisplayValue('');
     expectNoText('No public video found at this link');
@@ -181,7 +181,7 @@ describe('lookup', () => {
 
     for (const [errorCode, { message, hint }] of Object.entries(ERROR_TEXTS)) {
       app.lookupClient.responses[LINK] = errorCode;
-      await press('Look up link');
+      await pressControl('Look up link');
       expectText(message);
       expectText(hint);
     }
@@ -193,7 +193,7 @@ describe('lookup', () => {
     await lookUpLink(LINK);
     app.lookupClient.responses[LINK] = CLIP;
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expectHeader('Preview');
   });
@@ -202,7 +202,7 @@ describe('lookup', () => {
     const app = await launchApp({ resources: { [LINK]: { hangs: true } } });
     await lookUpLink(LINK);
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(app.httpClient.requests).toMatchObject([
       { signal: { aborted: true } },
@@ -232,7 +232,7 @@ describe('lookup', () => {
     await releaseLookup();
 
     expectHeader('Dunes');
-    await press('Back');
+    await pressControl('Back');
     expect(getCurrentTab()).toBe('Add');
   });
 
@@ -241,7 +241,7 @@ describe('lookup', () => {
     await typeText('Video link', LINK);
 
     await pressTwice('Look up link');
-    await press('Back');
+    await pressControl('Back');
 
     expect(getCurrentTab()).toBe('Add');
     expectNoControl('Retry');
@@ -285,7 +285,7 @@ describe('share-in', () => {
     await shareText(app, OTHER_CLIP.sourceUrl);
 
     expectHeader('Dunes');
-    await press('Back');
+    await pressControl('Back');
     expect(getCurrentTab()).toBe('Add');
   });
 
@@ -319,7 +319,7 @@ describe('recently saved', () => {
   test('a tap opens the gallery item', async () => {
     const app = await launchApp({ jobs: createJobs({ Dunes: COMPLETED }) });
 
-    await press('Open: Dunes');
+    await pressControl('Open: Dunes');
 
     expect(app.mediaStoreWriter.openedAssetIds).toEqual(['gallery:Dunes']);
   });

@@ -21,7 +21,7 @@ import {
   launchOnTab,
   lookUpLink,
   openTab,
-  press,
+  pressControl,
   pressDownload,
   shareText,
 } from './support/userActions';
@@ -58,7 +58,7 @@ describe('navigation', () => {
 
   test('a share closes the sheet of the tab that it leaves', async () => {
     const app = await launchOnTab('Settings');
-    await press(/^Video quality,/);
+    await pressControl(/^Video quality,/);
 
     await shareText(app, CLIP.sourceUrl);
 
@@ -89,7 +89,7 @@ describe('toasts', () => {
     await pressDownload();
     expectText('Saved “Harbour”');
 
-    await press('Open');
+    await pressControl('Open');
 
     expect(app.mediaStoreWriter.openedAssetIds).toEqual([
       app.listJobs()[0].galleryAssetId,
@@ -107,11 +107,11 @@ describe('toasts', () => {
         mediaStoreWriter.sharedAssetIds,
       ],
     });
-    await press('MP3, 1.4 MB');
+    await pressControl('MP3, 1.4 MB');
     await pressDownload();
 
     expectText(message);
-    await press(actionLabel);
+    await pressControl(actionLabel);
 
     expect(assetIds).toHaveLength(1);
   });
@@ -125,7 +125,7 @@ describe('toasts', () => {
 
     await runAction(() => app.downloader.holdAt(null));
     expectText('Dunes · Amberclip needs access to your gallery');
-    await press('View');
+    await pressControl('View');
 
     expect(getCurrentTab()).toBe('Queue');
   });
@@ -152,7 +152,7 @@ describe('failures', () => {
     console.error.mockClear();
 
     player.renderError = null;
-    await press('Try again');
+    await pressControl('Try again');
     expectHeader('Harbour');
   });
 
@@ -162,7 +162,7 @@ describe('failures', () => {
     await lookUpLink(CLIP.sourceUrl);
     console.error.mockClear();
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(getCurrentTab()).toBe('Add');
   });

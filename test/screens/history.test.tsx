@@ -23,7 +23,7 @@ import {
   launchOnTab,
   longPress,
   openTab,
-  press,
+  pressControl,
   pressDownload,
   pressTwice,
   swipeEntry,
@@ -48,7 +48,7 @@ describe('list', () => {
     expectText('Nothing saved yet');
     expectNoControl('Clear history');
 
-    await press('Add a link');
+    await pressControl('Add a link');
 
     expect(getCurrentTab()).toBe('Add');
   });
@@ -87,7 +87,7 @@ describe('list', () => {
     await launchOnHistory({ Held: PAUSED, Dunes: COMPLETED });
     await openTab('Queue');
 
-    await press('Resume: Held');
+    await pressControl('Resume: Held');
     await openTab('History');
 
     expect(listHistoryTitles()).toEqual(['Held', 'Dunes']);
@@ -98,7 +98,7 @@ describe('entry', () => {
   test('a tap on a completed job opens its gallery item', async () => {
     const app = await launchOnHistory();
 
-    await press(/^Dunes,/);
+    await pressControl(/^Dunes,/);
 
     expect(app.mediaStoreWriter.openedAssetIds).toEqual(['gallery:Dunes']);
   });
@@ -107,11 +107,11 @@ describe('entry', () => {
     const app = await launchOnHistory();
     app.downloader.holdAt(0);
 
-    await press(/^Forest,/);
-    await press('Retry');
+    await pressControl(/^Forest,/);
+    await pressControl('Retry');
 
     expect(listHistoryTitles()).not.toContain('Forest');
-    await press('View');
+    await pressControl('View');
     expect(listQueueTitles()).toEqual(['Forest']);
   });
 
@@ -120,8 +120,8 @@ describe('entry', () => {
       Forest: { ...FAILED, errorCode: 'no_gallery_permission' },
     });
 
-    await press(/^Forest,/);
-    await press('Open settings');
+    await pressControl(/^Forest,/);
+    await pressControl('Open settings');
 
     expect(app.systemLauncher.openAppSettings).toHaveBeenCalledTimes(1);
   });
@@ -129,7 +129,7 @@ describe('entry', () => {
   test('Share hands over the saved file', async () => {
     const app = await launchOnHistory();
 
-    await press('Share: Café Tango');
+    await pressControl('Share: Café Tango');
 
     expect(app.mediaStoreWriter.sharedAssetIds).toEqual(['gallery:Café Tango']);
   });
@@ -147,7 +147,7 @@ describe('entry', () => {
     const app = await launchOnHistory();
 
     await longPress(/^Dunes,/);
-    await press('Copy link');
+    await pressControl('Copy link');
 
     expect(app.clipboard.text).toBe(getLink('Dunes'));
     expectText('Link copied');
@@ -172,7 +172,7 @@ describe('entry', () => {
     const app = await launchOnHistory();
     app.mediaStoreWriter.assets.delete('gallery:Dunes');
 
-    await press(/^Dunes,/);
+    await pressControl(/^Dunes,/);
 
     expectText("This file couldn't be opened");
     expectText('File removed');
@@ -201,7 +201,7 @@ describe('search and filters', () => {
     };
 
     for (const [filter, titles] of Object.entries(expectedTitles)) {
-      await press(filter);
+      await pressControl(filter);
       expect(getControl(filter)).toBeChecked();
       expect(listHistoryTitles()).toEqual(titles);
     }
@@ -209,12 +209,12 @@ describe('search and filters', () => {
 
   test('a search combines with the filter, and no match offers to reset both', async () => {
     await launchOnHistory();
-    await press('Audio');
+    await pressControl('Audio');
 
     await typeText('Search history', 'dunes');
     expectText('No matches');
 
-    await press('Show everything');
+    await pressControl('Show everything');
     expect(listHistoryTitles()).toEqual(ALL_TITLES);
   });
 });
@@ -241,7 +241,7 @@ describe('removal', () => {
     await swipeEntry('job-0');
     expectText('Removed from history');
 
-    await press('Undo');
+    await pressControl('Undo');
     await advanceTime(UNDO_DURATION_MS);
 
     expect(listHistoryTitles()).toEqual(ALL_TITLES);
@@ -264,7 +264,7 @@ describe('removal', () => {
     const temporaryFiles = app.listTemporaryFiles();
     await swipeEntry(app.listJobs()[0].id);
 
-    await press('Undo');
+    await pressControl('Undo');
     await advanceTime(UNDO_DURATION_MS);
 
     expect(app.listTemporaryFiles()).toEqual(temporaryFiles);
@@ -275,7 +275,7 @@ describe('removal', () => {
     await swipeEntry('job-0');
     await swipeEntry('job-1', 200);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(listHistoryTitles()).toEqual(['Café Tango', 'Forest']);
     expect(app.listJobs()).toHaveLength(2);
@@ -284,9 +284,9 @@ describe('removal', () => {
   test('another toast does not end Undo', async () => {
     await launchOnHistory();
     await swipeEntry('job-0');
-    await press('Retry: Forest');
+    await pressControl('Retry: Forest');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(listHistoryTitles()).toContain('Dunes');
   });
@@ -301,13 +301,13 @@ describe('removal', () => {
     dismiss.mockImplementation(
       () => new Promise(resolve => setTimeout(resolve, 300)),
     );
-    await press('Remove from history');
+    await pressControl('Remove from history');
     await advanceTime(100);
-    await press('Remove from history');
+    await pressControl('Remove from history');
     await advanceTime(200);
     await advanceTime(200);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(listHistoryTitles()).toEqual(ALL_TITLES);
   });
@@ -320,10 +320,10 @@ describe('removal', () => {
     async (answer, expectedTitles) => {
       const app = await launchOnHistory({ ...ENTRIES, Held: PAUSED });
 
-      await press('Clear history');
+      await pressControl('Clear history');
       expectHeader('Clear history?');
       expect(app.listJobs()).toHaveLength(4);
-      await press(answer);
+      await pressControl(answer);
 
       expect(listHistoryTitles()).toEqual(expectedTitles);
       expect(app.listJobs().map(job => job.title)).toEqual([

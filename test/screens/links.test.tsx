@@ -15,7 +15,7 @@ import {
   getControl,
   listQueueTitles,
 } from './support/queries';
-import { press, pressTwice, shareText } from './support/userActions';
+import { pressControl, pressTwice, shareText } from './support/userActions';
 
 const CLIPS = ['Dunes', 'Forest'].map(title => createClip(title));
 const [DUNES_LINK, FOREST_LINK] = CLIPS.map(clip => clip.sourceUrl);
@@ -42,9 +42,9 @@ test('pasted text with several links is counted, and the arrow lists each result
   const app = await launchApp({ clips: CLIPS });
   app.clipboard.text = `First ${DUNES_LINK},\nthen ${FOREST_LINK}. Again: ${DUNES_LINK}`;
 
-  await press('Paste');
+  await pressControl('Paste');
   expectText('2 links found');
-  await press('Look up link');
+  await pressControl('Look up link');
 
   expectHeader('2 links');
   expectText('Dunes');
@@ -67,7 +67,7 @@ test('one button queues the clips in order, at the default quality', async () =>
     settings: { ...RIGHTS_ACKNOWLEDGED, defaultVideo: 720 },
   });
 
-  await press('Download 2 clips');
+  await pressControl('Download 2 clips');
 
   expect(listQueueTitles()).toEqual(['Forest', 'Dunes']);
   expect(app.listJobs().map(job => job.label)).toEqual([
@@ -82,7 +82,7 @@ test('each failed link shows its error and costs no other link', async () => {
   expectText('No public video found at this link');
   expectText('This link points to a private network');
   expectText('1 of 3 ready, at your default quality');
-  await press('Download 1 clip');
+  await pressControl('Download 1 clip');
   expect(listQueueTitles()).toEqual(['Dunes']);
 });
 
@@ -90,7 +90,7 @@ test('Retry repeats the lookup of one link', async () => {
   const app = await launchOnLinks([UNKNOWN_LINK, DUNES_LINK]);
   app.lookupClient.responses[UNKNOWN_LINK] = createClip('Unknown');
 
-  await press(`Retry: ${UNKNOWN_LINK}`);
+  await pressControl(`Retry: ${UNKNOWN_LINK}`);
 
   expect(getControl('Download 2 clips')).toBeEnabled();
   expect(app.lookupClient.lookups).toHaveLength(3);
@@ -110,7 +110,7 @@ test('the button is disabled during the lookups, and Back aborts them', async ()
   const app = await launchOnLinks([DUNES_LINK, FOREST_LINK], { resources });
   expect(getControl('Looking up…')).toBeDisabled();
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(app.httpClient.requests.map(({ signal }) => signal.aborted)).toEqual([
     true,
@@ -123,12 +123,12 @@ test('the rights box blocks the first save', async () => {
     settings: undefined,
   });
 
-  await press('Download 2 clips');
+  await pressControl('Download 2 clips');
   expectText('Tick the box to continue.');
   expect(app.listJobs()).toEqual([]);
 
-  await press(RIGHTS_LABEL);
-  await press('Download 2 clips');
+  await pressControl(RIGHTS_LABEL);
+  await pressControl('Download 2 clips');
   expect(listQueueTitles()).toEqual(['Dunes', 'Forest']);
 });
 
@@ -142,9 +142,9 @@ test.each([
       jobs: createJobs({ Dunes: COMPLETED }),
     });
 
-    await press('Download 2 clips');
+    await pressControl('Download 2 clips');
     expectHeader('Already saved – save again?');
-    await press(answer);
+    await pressControl(answer);
 
     expect(listQueueTitles()).toEqual(expectedTitles);
   },
@@ -154,9 +154,9 @@ test('closing the duplicate dialog without an answer queues nothing', async () =
   const app = await launchOnLinks([DUNES_LINK, FOREST_LINK], {
     jobs: createJobs({ Dunes: COMPLETED }),
   });
-  await press('Download 2 clips');
+  await pressControl('Download 2 clips');
 
-  await press('Close dialog');
+  await pressControl('Close dialog');
 
   expectHeader('2 links');
   expect(app.listJobs()).toHaveLength(1);
@@ -165,7 +165,7 @@ test('closing the duplicate dialog without an answer queues nothing', async () =
 test('two spellings of one link are queued once', async () => {
   await launchOnLinks([DUNES_LINK, `${DUNES_LINK}#t=5`, FOREST_LINK]);
 
-  await press(/^Download \d/);
+  await pressControl(/^Download \d/);
 
   expect(listQueueTitles()).toEqual(['Dunes', 'Forest']);
 });

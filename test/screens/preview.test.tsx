@@ -28,7 +28,7 @@ import {
   lookUpLink,
   openTab,
   performAccessibilityAction,
-  press,
+  pressControl,
   pressDownload,
   pressTwice,
   typeText,
@@ -92,7 +92,7 @@ describe('player', () => {
     await reportPlayerEvent('ready');
     expect(player.commands).toEqual([]);
 
-    await press('Play preview');
+    await pressControl('Play preview');
 
     expect(player.commands).toEqual([{ type: 'play' }]);
     expect(listImageUris()).toEqual([]);
@@ -117,7 +117,7 @@ describe('player', () => {
 
   test('pauses when the app leaves the foreground', async () => {
     const app = await launchOnPreview();
-    await press('Play preview');
+    await pressControl('Play preview');
 
     await runAction(() => app.appLifecycle.setForeground(false));
 
@@ -195,7 +195,7 @@ describe('options', () => {
   test('a selection replaces the previous one and updates the size on the button', async () => {
     await launchOnPreview();
 
-    await press('M4A, 1.0 MB');
+    await pressControl('M4A, 1.0 MB');
 
     expect(listCheckedLabels()).toEqual(['M4A, 1.0 MB']);
     expect(getControl('Download · 1.0 MB')).toBeOnTheScreen();
@@ -237,7 +237,7 @@ describe('download', () => {
 
   test('the rights box is gone after the first save, also after a relaunch', async () => {
     const app = await launchOnPreview(CLIP, { settings: undefined });
-    await press(RIGHTS_LABEL);
+    await pressControl(RIGHTS_LABEL);
     await pressDownload();
 
     await app.relaunch();
@@ -286,7 +286,7 @@ describe('download', () => {
 
       await pressDownload();
       expectHeader('Already saved – save again?');
-      await press(answer);
+      await pressControl(answer);
 
       expect(app.listJobs()).toHaveLength(jobCount);
       expect(getCurrentTab()).toBe(tabName);
@@ -296,7 +296,7 @@ describe('download', () => {
   test('another option of a saved clip is not a duplicate', async () => {
     const app = await launchWithSavedClip();
 
-    await press('MP3, 1.4 MB');
+    await pressControl('MP3, 1.4 MB');
     await pressDownload();
 
     expect(app.listJobs()).toHaveLength(2);
@@ -312,9 +312,9 @@ describe('rename', () => {
     async (name, expectedTitle) => {
       const app = await launchOnPreview();
 
-      await press('Rename');
+      await pressControl('Rename');
       await typeText('Name', name);
-      await press('Done');
+      await pressControl('Done');
       expectNoControl('Name');
       expectHeader(expectedTitle);
       await pressDownload();
@@ -332,7 +332,7 @@ describe('trim', () => {
 
   async function launchOnTrimSheet() {
     const app = await launchOnPreview();
-    await press('Trim');
+    await pressControl('Trim');
     return app;
   }
 
@@ -401,7 +401,7 @@ describe('trim', () => {
 
     await typeEachCharacter('End', '0:30');
     expectText('0:30 selected · 5.0 MB');
-    await press('Done');
+    await pressControl('Done');
 
     expectText('Trimmed to 0:00–0:30');
     expect(listLabels('radio')).toEqual([
@@ -417,7 +417,7 @@ describe('trim', () => {
 
     await typeEachCharacter('End', '90');
     expectText('Enter 0:01 to 1:00');
-    await press('Done');
+    await pressControl('Done');
 
     expectNoText(/^Trimmed to/);
   });
@@ -426,7 +426,7 @@ describe('trim', () => {
     await launchOnTrimSheet();
     await typeText('Start', '20');
 
-    await press('Reset');
+    await pressControl('Reset');
 
     expect(getControl('Start')).toHaveDisplayValue('0:00');
     expectNoText(/^Trimmed to/);
@@ -434,10 +434,10 @@ describe('trim', () => {
 
   test('a range of a saved clip is not a duplicate, and reaches the transcoder', async () => {
     const app = await launchWithSavedClip();
-    await press('Trim');
+    await pressControl('Trim');
     await typeText('Start', '10');
     await typeText('End', '25');
-    await press('Done');
+    await pressControl('Done');
 
     await pressDownload();
 
@@ -469,7 +469,7 @@ describe('audio language', () => {
     const app = await launchOnStream({ en: 'English', de: 'Deutsch' });
     expect(getControl('English')).toBeChecked();
 
-    await press('Deutsch');
+    await pressControl('Deutsch');
     await pressDownload();
 
     const requestedUrls = app.downloader.requests.map(({ url }) => url).join();

@@ -27,7 +27,7 @@ import {
   launchOnPreview,
   launchOnTab,
   openTab,
-  press,
+  pressControl,
   pressDownload,
   pressTwice,
   transferUntil,
@@ -53,7 +53,7 @@ describe('list', () => {
     await launchOnQueue({ Saved: COMPLETED });
     expectText('No downloads yet');
 
-    await press('Add a link');
+    await pressControl('Add a link');
 
     expect(getCurrentTab()).toBe('Add');
   });
@@ -149,7 +149,7 @@ describe('network', () => {
       const app = await launchOnQueue({ Dunes: PAUSED }, { wifiOnly: true });
       await runAction(() => app.networkMonitor.setConnection(connection));
 
-      await press('Resume: Dunes');
+      await pressControl('Resume: Dunes');
       expectQueueText('Dunes', note);
       expect(app.downloader.requests).toEqual([]);
 
@@ -174,7 +174,7 @@ describe('actions', () => {
   test('pausing the running job starts the next one', async () => {
     await launchOnQueue({ Dunes: QUEUED, Forest: QUEUED });
 
-    await press('Pause: Dunes');
+    await pressControl('Pause: Dunes');
 
     expectQueueText('Dunes', 'Paused');
     expectQueueText('Forest', 'Downloading');
@@ -183,10 +183,10 @@ describe('actions', () => {
   test('the header toggle pauses and resumes every job', async () => {
     await launchOnQueue({ Dunes: QUEUED, Forest: QUEUED });
 
-    await press('Pause all');
+    await pressControl('Pause all');
     expectText('2 downloads · All paused');
 
-    await press('Resume all');
+    await pressControl('Resume all');
     expectQueueText('Dunes', 'Downloading');
     expectQueueText('Forest', 'Next in line');
   });
@@ -196,9 +196,9 @@ describe('actions', () => {
     await transferUntil(app, 0.5);
     expect(app.listTemporaryFiles()).not.toEqual([]);
 
-    await press('Cancel: Dunes');
+    await pressControl('Cancel: Dunes');
     expectHeader('Cancel this download?');
-    await press('Cancel download');
+    await pressControl('Cancel download');
 
     expectText('No downloads yet');
     expect(app.listTemporaryFiles()).toEqual([]);
@@ -207,8 +207,8 @@ describe('actions', () => {
   test('a declined Cancel keeps the job', async () => {
     await launchOnQueue({ Dunes: QUEUED });
 
-    await press('Cancel: Dunes');
-    await press('Keep it');
+    await pressControl('Cancel: Dunes');
+    await pressControl('Keep it');
 
     expectNoText('Cancel this download?');
     expectQueueText('Dunes', 'Downloading');
@@ -286,7 +286,7 @@ describe('failures', () => {
     app.mediaStoreWriter.isPermissionGranted = true;
     app.downloader.requests.length = 0;
 
-    await press('Retry: Harbour');
+    await pressControl('Retry: Harbour');
 
     expect(app.listAssets()).toMatchObject([{ album: 'Saved videos' }]);
     expect(app.downloader.requests).toEqual([]);

@@ -14,7 +14,12 @@ import {
   listCheckedLabels,
   listLabels,
 } from './support/queries';
-import { launchOnTab, openTab, press, pressTwice } from './support/userActions';
+import {
+  launchOnTab,
+  openTab,
+  pressControl,
+  pressTwice,
+} from './support/userActions';
 
 function launchWithHeldJobs(fieldsByTitle) {
   return launchOnTab('Settings', {
@@ -52,9 +57,9 @@ describe('settings', () => {
   ])('the %s sheet offers %j and closes on a choice', async (name, choices) => {
     await launchOnTab('Settings');
 
-    await press(new RegExp(`^${name},`));
+    await pressControl(new RegExp(`^${name},`));
     expect(listLabels('radio', within(getControl(name)))).toEqual(choices);
-    await press(choices.at(-1));
+    await pressControl(choices.at(-1));
 
     expectNoControl(name);
     expect(getControl(`${name}, ${choices.at(-1)}`)).toBeOnTheScreen();
@@ -73,7 +78,7 @@ describe('settings', () => {
       'Notifications',
     ];
     for (const label of labels) {
-      await press(label);
+      await pressControl(label);
     }
 
     await app.relaunch();
@@ -93,7 +98,7 @@ describe('settings', () => {
     const app = await launchOnTab('Settings');
     app.storage.setItem = () => Promise.reject(new Error('The disk is full.'));
 
-    await press('Wi-Fi only downloads');
+    await pressControl('Wi-Fi only downloads');
 
     expectText(
       "That change couldn't be stored. It lasts until you close the app.",
@@ -112,7 +117,7 @@ describe('settings', () => {
     useColorScheme.mockReturnValue('dark');
     const app = await launchOnTab('Settings', { settings: { theme: 'light' } });
 
-    await press('Theme: System');
+    await pressControl('Theme: System');
 
     expect(listBackgroundColors()).toEqual(['#0C0B0A']);
     expect(app.nativeTheme.applyTheme).toHaveBeenLastCalledWith('system');
@@ -122,7 +127,7 @@ describe('settings', () => {
     const app = await launchWithHeldJobs({ Dunes: QUEUED });
     await runAction(() => app.networkMonitor.setConnection('mobile'));
 
-    await press('Wi-Fi only downloads');
+    await pressControl('Wi-Fi only downloads');
     await openTab('Queue');
 
     expectQueueText('Dunes', 'Waiting for Wi-Fi');
@@ -139,7 +144,7 @@ describe('settings', () => {
         Fourth: QUEUED,
       });
 
-      await press(`Parallel downloads: ${maxParallel}`);
+      await pressControl(`Parallel downloads: ${maxParallel}`);
       await openTab('Queue');
 
       expect(screen.getAllByText('Downloading')).toHaveLength(maxParallel);
@@ -150,7 +155,7 @@ describe('settings', () => {
     const app = await launchWithHeldJobs({ Dunes: QUEUED });
     app.notifier.permission = 'granted';
 
-    await press('Notifications');
+    await pressControl('Notifications');
     await runAction(() => app.downloader.holdAt(null));
 
     expect(app.listJobs()).toMatchObject([{ state: 'completed' }]);
@@ -161,9 +166,9 @@ describe('settings', () => {
     const app = await launchOnTab('Settings', { settings: { notify: false } });
     app.notifier.promptAnswer = 'denied';
 
-    await press('Notifications');
+    await pressControl('Notifications');
     expectText('Notifications are turned off');
-    await press('Open settings');
+    await pressControl('Open settings');
     expect(app.systemLauncher.openAppSettings).toHaveBeenCalledTimes(1);
 
     app.notifier.permission = 'granted';
@@ -175,7 +180,7 @@ describe('settings', () => {
 describe('About', () => {
   async function launchOnAbout() {
     const app = await launchOnTab('Settings');
-    await press('About Amberclip');
+    await pressControl('About Amberclip');
     return app;
   }
 
@@ -183,7 +188,7 @@ describe('About', () => {
     const app = await launchOnAbout();
     expectText('Version 1.2.3');
 
-    await press('Contact support');
+    await pressControl('Contact support');
 
     expect(app.systemLauncher.openMailDraft.mock.calls).toEqual([
       ['help@amberclip.example', 'Amberclip 1.2.3 support'],
@@ -195,9 +200,9 @@ describe('About', () => {
     const app = await launchOnAbout();
     app.systemLauncher.openMailDraft.mockResolvedValue(false);
 
-    await press('Contact support');
+    await pressControl('Contact support');
     expectText('Write to us at help@amberclip.example');
-    await press('Copy');
+    await pressControl('Copy');
 
     expect(app.clipboard.text).toBe('help@amberclip.example');
     expectText('Address copied');
@@ -207,10 +212,10 @@ describe('About', () => {
     const [{ name, licence, text }] = licences;
     const [firstParagraph] = text.split('\n\n');
     await launchOnAbout();
-    await press('Open-source licences');
+    await pressControl('Open-source licences');
     expectNoText(firstParagraph);
 
-    await press(`${name}, ${licence}`);
+    await pressControl(`${name}, ${licence}`);
 
     expectText(firstParagraph);
   });
@@ -219,7 +224,7 @@ describe('About', () => {
     await launchOnTab('Settings');
 
     await pressTwice('About Amberclip');
-    await press('Back');
+    await pressControl('Back');
 
     expect(getCurrentTab()).toBe('Settings');
   });

@@ -11,7 +11,7 @@ import { getControl, getQueueRow } from './queries';
 const ANIMATION_MS = 400;
 const ROW_HEIGHT = 100;
 
-export function press(label) {
+export function pressControl(label) {
   return runAction(() => fireEvent.press(getControl(label)));
 }
 
@@ -43,7 +43,7 @@ export function performAccessibilityAction(label, actionLabel) {
 }
 
 export function openTab(name) {
-  return press(new RegExp(`^${name}(, \\d+ downloads?)?$`));
+  return pressControl(new RegExp(`^${name}(, \\d+ downloads?)?$`));
 }
 
 export function shareText(app, ...texts) {
@@ -52,11 +52,11 @@ export function shareText(app, ...texts) {
 
 export async function lookUpLink(link) {
   await typeText('Video link', link);
-  await press('Look up link');
+  await pressControl('Look up link');
 }
 
 export function pressDownload() {
-  return press(/^Download( ·|$)/);
+  return pressControl(/^Download( ·|$)/);
 }
 
 export async function launchOnTab(name, options) {

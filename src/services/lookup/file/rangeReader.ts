@@ -30,7 +30,7 @@ interface Chunk {
   bytes: Uint8Array;
 }
 
-function concatenate(pieces: Uint8Array[]): Uint8Array {
+function concatenateBytes(pieces: Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(
     pieces.reduce((sum, { length }) => sum + length, 0),
   );
@@ -129,7 +129,7 @@ export function createHttpReader(
           await fetchRange(offset, fetchEnd);
         }
       }
-      return concatenate(pieces);
+      return concatenateBytes(pieces);
     },
   };
 }

@@ -4,7 +4,7 @@ import { createDiskFullError, createNativeError } from './fakeDisk';
 export function createFakeAndroidDownloads(server, disk) {
   const closersByCall = new Map();
 
-  function fail(call, error) {
+  function failCall(call, error) {
     closersByCall.get(call)();
     closersByCall.delete(call);
     call.reject(error);
@@ -20,14 +20,14 @@ export function createFakeAndroidDownloads(server, disk) {
         call.emitBegin(response);
         if (status < 300 && disk.freeBytes === 0) {
           const message = `${toFile}: open failed: ENOSPC (No space left on device)`;
-          fail(call, createNativeError('RNFS', message));
+          failCall(call, createNativeError('RNFS', message));
         } else if (status < 300) {
           disk.files.set(toFile, Buffer.alloc(0));
         }
       },
       onData(chunk) {
         if (disk.freeBytes === 0) {
-          fail(call, createDiskFullError());
+          failCall(call, createDiskFullError());
         } else if (response.statusCode < 300) {
           disk.files.set(
             toFile,
@@ -41,7 +41,8 @@ export function createFakeAndroidDownloads(server, disk) {
         closersByCall.delete(call);
         call.resolve({ ...response, bytesWritten });
       },
-      onError: () => fail(call, createNativeError('RNFS', 'Connection reset')),
+      onError: () =>
+        failCall(call, createNativeError('RNFS', 'Connection reset')),
     });
     closersByCall.set(call, close);
   }
@@ -50,7 +51,7 @@ export function createFakeAndroidDownloads(server, disk) {
     startDownload,
     stopDownload(call) {
       if (closersByCall.has(call)) {
-        fail(call, createNativeError('RNFS', 'Canceled'));
+        failCall(call, createNativeError('RNFS', 'Canceled'));
       }
     },
     listDetachedDownloads: () => [],
