@@ -10,6 +10,7 @@ const COMMON_ARGUMENTS = [
   ...['-thread_queue_size', '128'],
 ];
 const DISK_FULL_PATTERN = /No space left on device|quota exceeded/i;
+const INVALID_DATA_PATTERN = /Invalid data found/;
 
 export interface ProcessingContext {
   ffmpegRunner: FfmpegRunner;
@@ -42,7 +43,7 @@ export function joinBitstreamFilters(filters: string[]): string {
   return filters.map(filter => filter.replaceAll(',', '\\,')).join(',');
 }
 
-/** Rejects with 'not_enough_storage', 'processing_failed' or 'aborted'. */
+/** Rejects with 'not_enough_storage', 'invalid_media', 'processing_failed' or 'aborted'. */
 export async function runFfmpeg(
   { ffmpegRunner, signal }: ProcessingContext,
   commandArguments: string[],
@@ -60,7 +61,7 @@ export async function runFfmpeg(
   }
   if (exitCode !== 0) {
     throw new AppError(
-      'processing_failed',
+      INVALID_DATA_PATTERN.test(output) ? 'invalid_media' : 'processing_failed',
       `ffmpeg exited with ${exitCode}: ${output}`,
     );
   }

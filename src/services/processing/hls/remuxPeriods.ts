@@ -89,7 +89,11 @@ export async function remuxPeriods(
         request.workDirectory,
       )),
       ...createReportArguments(
-        createMapArguments(selectReportedStreams(timeline, sources.streams)),
+        createMapArguments(
+          request.mayBeTruncated
+            ? sources.streams
+            : selectReportedStreams(timeline, sources.streams),
+        ),
         reportPath,
       ),
     ],
