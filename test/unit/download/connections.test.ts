@@ -18,7 +18,7 @@ describe('parts', () => {
     [5e6, 5],
     [20e6, 16],
     [62e6, 48],
-    [1e9, 128],
+    [1e9, 176],
   ])(
     'a file of %i bytes takes %i requests',
     async (byteLength, requestCount) => {
@@ -29,6 +29,34 @@ describe('parts', () => {
       expect(harness.downloader.requests).toHaveLength(requestCount);
     },
   );
+
+  async function listPartLengths() {
+    const harness = await startHarness();
+    await harness.enqueueClip(LARGE_CLIP);
+    return harness.downloader.requests.map(({ range }) => {
+      const [first, last] = range.match(/\d+/g).map(Number);
+      return last - first + 1;
+    });
+  }
+
+  test('the parts of the first round have different lengths', async () => {
+    const partLengths = await listPartLengths();
+
+    expect(new Set(partLengths.slice(0, 16)).size).toBe(16);
+  });
+
+  test('each connection gets the same total', async () => {
+    const partLengths = await listPartLengths();
+
+    const totals = partLengths
+      .slice(0, 16)
+      .map(
+        (length, index) =>
+          length + partLengths[index + 16] + partLengths[index + 32],
+      );
+
+    expect(Math.max(...totals) - Math.min(...totals)).toBeLessThan(10);
+  });
 
   test('a small file needs no join', async () => {
     const harness = await startHarness();

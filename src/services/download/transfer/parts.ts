@@ -3,7 +3,9 @@ import { MAX_CONNECTIONS_PER_HOST } from './connectionLimiter';
 import type { Inventory } from './inventory';
 
 const MIN_PART_BYTES = 1_000_000;
-const MAX_PART_BYTES = 8_000_000;
+const MAX_MEAN_PART_BYTES = 6_000_000;
+/** The largest deviation of a part's length from the mean, as a fraction of the mean. */
+const MAX_LENGTH_SKEW = 1 / 3;
 /** Each round costs a round trip, and a killed process loses the round in flight. */
 const PREFERRED_ROUND_COUNT = 3;
 
@@ -36,13 +38,40 @@ function countParts(byteLength: number): number {
     return Math.max(maxPartCount, 1);
   }
   const roundCount = Math.max(
-    Math.ceil(byteLength / MAX_PART_BYTES / MAX_CONNECTIONS_PER_HOST),
+    Math.ceil(byteLength / MAX_MEAN_PART_BYTES / MAX_CONNECTIONS_PER_HOST),
     Math.min(
       Math.floor(maxPartCount / MAX_CONNECTIONS_PER_HOST),
       PREFERRED_ROUND_COUNT,
     ),
   );
   return roundCount * MAX_CONNECTIONS_PER_HOST;
+}
+
+/** Returns the summed skew of the first partNumber parts of a round whose lengths rise evenly. */
+function sumLengthSkew(partNumber: number): number {
+  return (
+    MAX_LENGTH_SKEW * partNumber * (partNumber / MAX_CONNECTIONS_PER_HOST - 1)
+  );
+}
+
+/**
+ * Returns the offset at which part partNumber (from 1) ends. Equal parts would end together and
+ * leave the link idle for a round trip, so lengths rise through the first round. They fall through
+ * the last, which gives each connection the same total.
+ */
+function getPartEnd(
+  byteLength: number,
+  partCount: number,
+  partNumber: number,
+): number {
+  const lastRoundStart = partCount - MAX_CONNECTIONS_PER_HOST;
+  let skew = 0;
+  if (lastRoundStart > 0 && partNumber < MAX_CONNECTIONS_PER_HOST) {
+    skew = sumLengthSkew(partNumber);
+  } else if (lastRoundStart > 0 && partNumber > lastRoundStart) {
+    skew = -sumLengthSkew(partNumber - lastRoundStart);
+  }
+  return Math.round((byteLength * (partNumber + skew)) / partCount);
 }
 
 function listMissingPartsOf(
@@ -64,7 +93,7 @@ function listMissingPartsOf(
   const parts: Part[] = [];
   let start = 0;
   for (let partNumber = 1; partNumber <= partCount; partNumber += 1) {
-    const end = Math.round((byteLength * partNumber) / partCount);
+    const end = getPartEnd(byteLength, partCount, partNumber);
     while (start < end && storedParts?.filesByOffset.has(start)) {
       start += Number(storedParts.filesByOffset.get(start)?.byteLength);
     }
