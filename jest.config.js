@@ -40,7 +40,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, a file's first test also waits for Babel to transform React Native.
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedConfig,
