@@ -8,7 +8,7 @@ import { TAB_SCENARIOS } from './tabScenarios';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../.data/screenshots');
 const ANIMATION_SETTLE_MS = 900;
-const THEME_SETTLE_MS = 250;
+const THEME_SETTLE_MS = 700;
 
 const VIEWPORTS = {
   phone: { width: 390, height: 844 },
