@@ -6,7 +6,7 @@ import {
 } from '../../../dev/samples/content';
 import { SAMPLE_LINKS } from '../../../dev/samples/sampleLinks';
 import { getMediaPath } from '../../../dev/samples/sampleMedia';
-import { MAX_CONNECTIONS_PER_HOST } from '../../../src/services/download/transfer/connectionLimiter';
+import { MAX_CONNECTIONS_PER_HOST } from '../../../src/domain/connections';
 import { setUpCliFixture } from './cliFixture';
 
 const FILE_URL = 'https://files.example/Long.mp4';

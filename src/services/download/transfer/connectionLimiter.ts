@@ -1,4 +1,5 @@
-export const MAX_CONNECTIONS_PER_HOST = 16;
+import { MAX_CONNECTIONS_PER_HOST } from '../../../domain/connections';
+
 /** A lowered limit rises by one after this many accepted requests without a refusal. */
 const RECOVERY_REQUEST_COUNT = 16;
 

@@ -1,10 +1,8 @@
+import { MAX_CONNECTIONS_PER_HOST } from '../../../domain/connections';
 import { getErrorCode, throwIfAborted } from '../../../domain/errors';
 import type { DownloadContext, JobRun } from '../jobRun';
 import { raceAbort } from '../promises';
-import {
-  MAX_CONNECTIONS_PER_HOST,
-  type ConnectionLease,
-} from './connectionLimiter';
+import type { ConnectionLease } from './connectionLimiter';
 import type { Part } from './parts';
 import { isRetryable, mayBeConnectionRefusal } from './transferErrors';
 import type { PartResult, PartTransfer } from './transferPart';

@@ -1,5 +1,5 @@
+import { MAX_CONNECTIONS_PER_HOST } from '../../../domain/connections';
 import type { ByteRange } from '../../../domain/playlist';
-import { MAX_CONNECTIONS_PER_HOST } from './connectionLimiter';
 import type { Inventory } from './inventory';
 
 const MIN_PART_BYTES = 1_000_000;

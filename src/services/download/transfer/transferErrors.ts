@@ -1,3 +1,4 @@
+import { CONNECTION_REFUSAL_STATUSES } from '../../../domain/connections';
 import {
   AppError,
   createStatusError,
@@ -11,7 +12,6 @@ const RETRYABLE_CODES: readonly ErrorCode[] = [
   'offline',
   'server_error',
 ];
-const CONNECTION_REFUSAL_STATUSES = [403, 429, 503];
 const EXPIRED_URL_STATUSES = [401, 403, 410];
 
 export class StatusError extends AppError {

@@ -1,9 +1,9 @@
+import {
+  CONNECTION_REFUSAL_STATUSES,
+  MAX_CONNECTIONS_PER_HOST,
+} from '../../../domain/connections';
 import type { HttpResponse } from '../../../domain/interfaces/http';
 import { getOrCreate } from '../collections';
-
-const MAX_CONNECTIONS_PER_HOST = 16;
-/** What servers answer when a client opens more connections than they allow. */
-const REFUSAL_STATUSES = [403, 429, 503];
 
 export type HostLimiter = (
   host: string,
@@ -56,7 +56,7 @@ export function createHostLimiter(): HostLimiter {
       const concurrentCount = Math.max(initialCount, queue.activeCount);
       if (
         concurrentCount === 1 ||
-        !REFUSAL_STATUSES.includes(response.status)
+        !CONNECTION_REFUSAL_STATUSES.includes(response.status)
       ) {
         return response;
       }
