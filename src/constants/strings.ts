@@ -121,6 +121,11 @@ export const ERROR_TEXTS: Record<ErrorCode, ErrorText> = {
   },
 };
 
+/** Returns the text of a failed job. A stored job can lack its errorCode. */
+export function getFailureText(errorCode: ErrorCode | null): ErrorText {
+  return ERROR_TEXTS[errorCode ?? 'unknown'];
+}
+
 function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import {
   COMMON_TEXTS,
-  ERROR_TEXTS,
+  getFailureText,
   HISTORY_TEXTS,
   NOTIFICATION_TEXTS,
 } from '../constants/strings';
@@ -29,7 +29,7 @@ export function useJobOutcomes(): void {
         return {
           message: NOTIFICATION_TEXTS.formatFailedBody(
             job.title,
-            ERROR_TEXTS[job.errorCode ?? 'unknown'].message,
+            getFailureText(job.errorCode).message,
           ),
           action: {
             label: HISTORY_TEXTS.view,

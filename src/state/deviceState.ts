@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import type { AssetStatus } from '../domain/interfaces/mediaStoreWriter';
 import type { NotificationPermission } from '../domain/interfaces/notifications';
 import type { Connection } from '../domain/network';
 import { useServices } from './appContext';
@@ -12,14 +11,14 @@ export function useConnection(): Connection {
   return useStore(useServices().connectionStore, state => state.connection);
 }
 
-export function useAssetStatus(assetId: string | null): AssetStatus {
+export function useIsAssetMissing(assetId: string | null): boolean {
   const { mediaStoreWriter } = useServices();
   const { data } = useQuery({
     queryKey: [...DEVICE_QUERY_KEY, 'assetStatus', assetId],
     queryFn: () =>
       assetId === null ? 'unknown' : mediaStoreWriter.getAssetStatus(assetId),
   });
-  return data ?? 'unknown';
+  return data === 'missing';
 }
 
 export function useNotificationPermission(): NotificationPermission {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { COMMON_TEXTS, ERROR_TEXTS } from '../../constants/strings';
+import { COMMON_TEXTS, getFailureText } from '../../constants/strings';
 import type { DownloadJob } from '../../domain/job';
 import { useServices } from '../../state/appContext';
 import { Notice } from './Notice';
@@ -13,7 +13,7 @@ export function JobFailure({ job }: { job: DownloadJob }): ReactNode {
   };
   return (
     <Notice
-      {...ERROR_TEXTS[job.errorCode ?? 'unknown']}
+      {...getFailureText(job.errorCode)}
       action={
         job.errorCode === 'no_gallery_permission'
           ? openSettingsAction

@@ -9,7 +9,7 @@ import type { DownloadJob } from '../../../domain/job';
 import { useAssetActions } from '../../../hooks/useAssetActions';
 import { useDeviceRefreshOnFocus } from '../../../hooks/useDeviceRefreshOnFocus';
 import { useLayoutMetrics } from '../../../hooks/useLayoutMetrics';
-import { useAssetStatus } from '../../../state/deviceState';
+import { useIsAssetMissing } from '../../../state/deviceState';
 import { useHistoryJobs } from '../../../state/jobsState';
 import { useJobThumbnailUri } from '../../../state/thumbnailState';
 import { SPACING } from '../../../theme/metrics';
@@ -21,7 +21,7 @@ const CLIP_WIDTH = 152;
 function RecentClip({ job }: { job: DownloadJob }): ReactNode {
   const { openAsset } = useAssetActions();
   const thumbnailUri = useJobThumbnailUri(job);
-  const isMissing = useAssetStatus(job.galleryAssetId) === 'missing';
+  const isMissing = useIsAssetMissing(job.galleryAssetId);
   return (
     <Touchable
       accessibilityLabel={COMMON_TEXTS.formatActionLabel(

@@ -7,7 +7,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { Sheet } from '../../../components/feedback/Sheet';
 import { COMMON_TEXTS, HISTORY_TEXTS } from '../../../constants/strings';
 import type { DownloadJob } from '../../../domain/job';
-import { useAssetStatus } from '../../../state/deviceState';
+import { useIsAssetMissing } from '../../../state/deviceState';
 import type { EntryActions } from '../useEntryActions';
 
 interface EntrySheetProps {
@@ -21,7 +21,7 @@ export function EntrySheet({
   actions,
   onClose,
 }: EntrySheetProps): ReactNode {
-  const isMissing = useAssetStatus(job.galleryAssetId) === 'missing';
+  const isMissing = useIsAssetMissing(job.galleryAssetId);
   const isFailed = job.state === 'failed';
   const isAvailable = !isFailed && !isMissing;
   return (

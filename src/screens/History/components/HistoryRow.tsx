@@ -7,12 +7,12 @@ import { IconButton } from '../../../components/core/IconButton';
 import { Touchable } from '../../../components/core/Touchable';
 import {
   COMMON_TEXTS,
-  ERROR_TEXTS,
+  getFailureText,
   HISTORY_TEXTS,
 } from '../../../constants/strings';
 import { formatBytes } from '../../../domain/format';
 import type { DownloadJob } from '../../../domain/job';
-import { useAssetStatus } from '../../../state/deviceState';
+import { useIsAssetMissing } from '../../../state/deviceState';
 import { useJobThumbnailUri } from '../../../state/thumbnailState';
 import { SPACING } from '../../../theme/metrics';
 import type { EntryActions } from '../useEntryActions';
@@ -31,7 +31,7 @@ interface HistoryRowProps {
 
 function getDetail(job: DownloadJob, isMissing: boolean): string {
   if (job.state === 'failed') {
-    return ERROR_TEXTS[job.errorCode ?? 'unknown'].message;
+    return getFailureText(job.errorCode).message;
   }
   return isMissing
     ? COMMON_TEXTS.fileRemoved
@@ -47,7 +47,7 @@ export const HistoryRow = memo(function HistoryRowView({
   onSelect,
 }: HistoryRowProps): ReactNode {
   const thumbnailUri = useJobThumbnailUri(job);
-  const isMissing = useAssetStatus(job.galleryAssetId) === 'missing';
+  const isMissing = useIsAssetMissing(job.galleryAssetId);
   const isFailed = job.state === 'failed';
   const isAvailable = !isFailed && !isMissing;
   const detail = getDetail(job, isMissing);
